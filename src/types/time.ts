@@ -1,0 +1,5 @@
+/** Unix milliseconds; endMs is exclusive. */
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
