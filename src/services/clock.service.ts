@@ -1,0 +1,3 @@
+import type { Clock } from './types';
+
+export const deviceClock: Clock = { getNowMs: () => Date.now() };
