@@ -2,6 +2,7 @@
 
 export const colors = {
   background: '#0a0a0a',
+  bar: '#111111',
   surface: '#171717',
   border: '#262626',
   /** The selected segment of a control, horizon lines and minor ticks. */

@@ -1,0 +1,4 @@
+export { RootLayout as default } from '@/templates/RootLayout';
+
+/** A deep link to any other screen keeps the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,14 @@
+// Expo Router requires this import before any other.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createRootComponent } from '@/create-root-component';
+import { deviceServices } from '@/services/device-services';
+
+registerRootComponent(
+  createRootComponent({
+    ...deviceServices,
+    widgetPublisher: { publish: async () => {} },
+  }),
+);

@@ -1,0 +1,37 @@
+import { MINUTE_MS } from '@/helpers/time';
+import type { Services } from '@/services/types';
+import { useDeviceStore } from '@/stores/device.store';
+
+import { refreshGps } from './gps';
+import { loadStoredState } from './storage';
+import { resetView } from './view';
+
+const VIEW_RESET_TIMEOUT_MS = 15 * MINUTE_MS;
+
+/** Reads what can change outside the app: the time zone, the permissions and the position. */
+export const refreshDeviceState = async (services: Services): Promise<void> => {
+  useDeviceStore.setState({ timezone: services.deviceSettings.getTimezone() });
+  await refreshGps(services);
+};
+
+/** Resolves when the first screen can render. It does not wait for a fix. */
+export const startApp = async (services: Services): Promise<void> => {
+  await loadStoredState(services);
+  await refreshDeviceState(services);
+};
+
+export const enterBackground = ({ clock }: Services): void => {
+  useDeviceStore.setState({ backgroundStartMs: clock.getNowMs() });
+};
+
+export const enterForeground = async (services: Services): Promise<void> => {
+  const { backgroundStartMs } = useDeviceStore.getState();
+  if (
+    backgroundStartMs !== null &&
+    services.clock.getNowMs() - backgroundStartMs >= VIEW_RESET_TIMEOUT_MS
+  ) {
+    resetView();
+  }
+  useDeviceStore.setState({ backgroundStartMs: null });
+  await refreshDeviceState(services);
+};
