@@ -1,0 +1,10 @@
+import { FINDER_SCENARIOS } from './finder';
+import type { Scenario } from './types';
+
+export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
+  Finder: FINDER_SCENARIOS,
+};
+
+export const SCENARIOS = Object.values(SCENARIO_GROUPS).flat();
+
+export const DEFAULT_SCENARIO = FINDER_SCENARIOS[0]!;
