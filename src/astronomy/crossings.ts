@@ -19,7 +19,7 @@ export interface Signal {
 }
 
 export interface Crossing {
-  /** The first whole second with the new sign. */
+  /** Truncated to the second, which preserves its date and its nearest minute. */
   timeMs: number;
   isRising: boolean;
 }
@@ -54,12 +54,12 @@ export const createMeridianSignal = (track: Track): Signal => ({
   maxSlopePerMs: MAX_HOUR_ANGLE_RAD_PER_MS,
 });
 
-/** Reads the sign at the resolution of findCrossings, so the two always agree. */
-export const isSignalPositive = (signal: Signal, timeMs: number): boolean =>
-  signal.evaluate(Math.floor(timeMs / SECOND_MS) * SECOND_MS) > 0;
+const roundUpToSecond = (timeMs: number): number =>
+  Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
 
-const getSecondBefore = (timeMs: number): number =>
-  (Math.ceil(timeMs / SECOND_MS) - 1) * SECOND_MS;
+/** Reads the sign at the end of the second that contains timeMs, so it changes exactly at Crossing.timeMs. */
+export const isSignalPositive = (signal: Signal, timeMs: number): boolean =>
+  signal.evaluate(roundUpToSecond(Math.floor(timeMs) + 1)) > 0;
 
 /**
  * Returns the first maxCount sign changes in the interval, in time order. It scans in
@@ -84,7 +84,7 @@ export const findCrossings = (
     const hasSignChange = startValue > 0 !== endValue > 0;
     if (spanMs <= SECOND_MS) {
       if (hasSignChange)
-        crossings.push({ timeMs: endMs, isRising: endValue > 0 });
+        crossings.push({ timeMs: startMs, isRising: endValue > 0 });
       return;
     }
     // A grazing body crosses twice within one span, if the curve can deviate that far from its chord.
@@ -100,8 +100,8 @@ export const findCrossings = (
     }
   };
 
-  const lastMs = getSecondBefore(interval.endMs);
-  let timeMs = getSecondBefore(interval.startMs);
+  const lastMs = roundUpToSecond(interval.endMs);
+  let timeMs = roundUpToSecond(interval.startMs);
   let value = evaluate(timeMs);
   while (timeMs < lastMs && crossings.length < maxCount) {
     const stepsToZero = Math.floor(Math.abs(value) / (maxSlopePerMs * STEP_MS));

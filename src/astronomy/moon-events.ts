@@ -16,7 +16,7 @@ import type { MoonEvent, MoonPass } from './types';
 const MOON_RADIUS_KM = 1737.4;
 const UPPER_LIMB_THRESHOLD_DEG = -34 / 60;
 
-/** At the poles the moon stays up, or down, for up to 16 days. */
+/** At the poles the moon stays up, or down, for up to 15 days. */
 const MAX_EVENT_GAP_DAYS = 20;
 
 const createHorizonSignal = (coordinates: Coordinates): Signal =>
