@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Coordinates } from '@/types/geography';
 
@@ -40,3 +40,12 @@ export const coordinatesArbitrary: fc.Arbitrary<Coordinates> = fc.oneof(
     longitude: fc.constantFrom(-180, 180),
   }),
 );
+
+/** Checks a property of any instant and location, on the same inputs in every run. */
+export const assertForAnyTimeAndLocation = (
+  checkProperty: (timeMs: number, coordinates: Coordinates) => void,
+): void =>
+  fc.assert(fc.property(timeArbitrary, coordinatesArbitrary, checkProperty), {
+    seed: 1,
+    numRuns: 200,
+  });
