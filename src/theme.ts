@@ -21,6 +21,7 @@ export const colors = {
   twilight: '#93c5fd',
   'twilight-tint': '#111c38',
   error: '#f87171',
+  'error-light': '#fecaca',
   destructive: '#991b1b',
 } as const;
 

@@ -1,8 +1,10 @@
+import { APP_SCENARIOS } from './app';
 import { FINDER_SCENARIOS } from './finder';
 import type { Scenario } from './types';
 
 export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Finder: FINDER_SCENARIOS,
+  App: APP_SCENARIOS,
 };
 
 export const SCENARIOS = Object.values(SCENARIO_GROUPS).flat();

@@ -11,6 +11,7 @@ const VARIANT_CLASSES = {
   label: 'font-inter-medium text-[15px] leading-[21px]',
   body: 'font-inter text-[15px] leading-[21px]',
   caption: 'font-inter text-[13px] leading-[18px]',
+  link: 'font-inter-semibold text-[13px] leading-[18px]',
   chip: 'font-inter-medium text-[12px] leading-[16px]',
   overline:
     'font-inter-semibold text-[11px] uppercase leading-[15px] tracking-[1px]',

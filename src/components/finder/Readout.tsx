@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getTiltDirection, getTurnDirection } from '@/finder/guidance';
+import { formatBearing, formatDegrees } from '@/helpers/format-angle';
+import type { FinderSky } from '@/hooks/use-finder-sky';
+import { useIsCompact } from '@/hooks/use-is-compact';
+import { useFinderStore } from '@/stores/finder.store';
+
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
+
+interface Delta {
+  icon: IconName;
+  text: string;
+}
+
+const PENDING_DELTA: Delta = { icon: 'dots-horizontal', text: 'Waiting' };
+
+const describeDelta = (
+  deltaDeg: number,
+  direction: 'left' | 'right' | 'up' | 'down',
+  isAligned: boolean,
+): Delta => ({
+  icon: isAligned ? 'check' : `arrow-${direction}`,
+  text:
+    deltaDeg === 0 ? '0°' : `${formatDegrees(Math.abs(deltaDeg))} ${direction}`,
+});
+
+interface ReadoutColumnProps {
+  label: string;
+  delta: Delta;
+  caption: string;
+}
+
+const ReadoutColumn = ({
+  label,
+  delta,
+  caption,
+}: ReadoutColumnProps): ReactElement => {
+  const isCompact = useIsCompact();
+  return (
+    <View className={`flex-1 ${isCompact ? '' : 'gap-0.5'}`}>
+      <AppText variant="overline" color="secondary">
+        {label}
+      </AppText>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={delta.icon} size={isCompact ? 16 : 20} color="accent" />
+        <AppText
+          variant={isCompact ? 'heading' : 'value'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
+          {delta.text}
+        </AppText>
+      </View>
+      <AppText
+        variant={isCompact ? 'chip' : 'caption'}
+        color="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {caption}
+      </AppText>
+    </View>
+  );
+};
+
+interface ReadoutProps {
+  sky: FinderSky;
+}
+
+export const Readout = ({ sky: { moon } }: ReadoutProps): ReactElement => {
+  const reading = useFinderStore((state) => state.reading);
+  const isOnTarget = useFinderStore((state) => state.isOnTarget);
+  const isCompact = useIsCompact();
+
+  const columns: ReadoutColumnProps[] = [
+    {
+      label: 'Azimuth',
+      caption: `Moon at ${formatBearing(moon.azimuthDeg)}`,
+      delta: reading
+        ? describeDelta(
+            reading.azimuthDeltaDeg,
+            getTurnDirection(reading.azimuthDeltaDeg),
+            reading.isAzimuthAligned,
+          )
+        : PENDING_DELTA,
+    },
+    {
+      label: 'Altitude',
+      caption: `Moon at ${formatDegrees(moon.altitudeDeg)}`,
+      delta: reading
+        ? describeDelta(
+            reading.altitudeDeltaDeg,
+            getTiltDirection(reading.altitudeDeltaDeg),
+            reading.isAltitudeAligned,
+          )
+        : PENDING_DELTA,
+    },
+  ];
+
+  return (
+    <Touchable
+      aria-label={columns
+        .map(
+          ({ label, delta, caption }) => `${label}: ${delta.text}. ${caption}.`,
+        )
+        .join(' ')}
+      accessibilityHint="Opens the moon’s details"
+      onPress={() => router.navigate('/moon')}
+      className={`flex-row items-center gap-2 rounded-card pl-4 pr-2 ${isCompact ? 'py-2.5' : 'py-4'} ${isOnTarget ? 'bg-target-edge' : 'bg-surface'}`}
+    >
+      {columns.map((column) => (
+        <ReadoutColumn key={column.label} {...column} />
+      ))}
+      <View className="absolute right-2">
+        <Icon name="chevron-right" />
+      </View>
+    </Touchable>
+  );
+};
