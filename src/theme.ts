@@ -9,6 +9,7 @@ export const colors = {
   muted: '#525252',
   primary: '#fafafa',
   secondary: '#a3a3a3',
+  placeholder: '#8c8c8c',
   accent: '#4ade80',
   'accent-light': '#86efac',
   'accent-dark': '#22c55e',

@@ -3,7 +3,7 @@ import type { Services } from '@/services/types';
 import { useDeviceStore } from '@/stores/device.store';
 
 import { refreshGps } from './gps';
-import { loadStoredState } from './storage';
+import { loadStoredState, synchronizeStorage } from './storage';
 import { resetView } from './view';
 
 const VIEW_RESET_TIMEOUT_MS = 15 * MINUTE_MS;
@@ -33,5 +33,6 @@ export const enterForeground = async (services: Services): Promise<void> => {
     resetView();
   }
   useDeviceStore.setState({ backgroundStartMs: null });
+  void synchronizeStorage();
   await refreshDeviceState(services);
 };

@@ -1,33 +1,134 @@
-import type { Mutate, StoreApi } from 'zustand';
-import { createJSONStorage } from 'zustand/middleware';
-
-import type { Services } from '@/services/types';
+import {
+  parseFirstLaunchState,
+  parseLastFixState,
+  parseLocationsState,
+  parseSettingsState,
+} from '@/helpers/stored-formats';
+import { SECOND_MS } from '@/helpers/time';
+import { raceWithTimeout } from '@/helpers/timeout';
+import type { KeyValueStorage, Services } from '@/services/types';
 import { useFirstLaunchStore } from '@/stores/first-launch.store';
 import { useLastFixStore } from '@/stores/last-fix.store';
 import { useLocationsStore } from '@/stores/locations.store';
 import { useSettingsStore } from '@/stores/settings.store';
+import {
+  type StorageFault,
+  type StoreConnection,
+  type StoredItemName,
+  useStorageStore,
+} from '@/stores/storage.store';
 
-const connectStore = async <State>(
-  store: Mutate<StoreApi<State>, [['zustand/persist', State]]>,
-  storage: Services['storage'],
-): Promise<void> => {
-  store.persist.setOptions({ storage: createJSONStorage(() => storage) });
-  await store.persist.rehydrate();
+import { completeFirstLaunch } from './first-launch';
+import { clearMissingDefaultLocation } from './settings';
+import { type ConnectionOptions, connectStore } from './store-connection';
+import { showToast } from './toast';
+
+/** A read that takes longer is applied when it arrives. */
+export const STARTUP_TIMEOUT_MS = 3 * SECOND_MS;
+
+const FAULT_MESSAGES: Record<StorageFault, string> = {
+  readFailed:
+    'Couldn’t open your saved data. Nothing was erased, but changes can’t be saved yet.',
+  writeFailed:
+    'Couldn’t save to this phone. Free up some space, or changes will be lost when the app closes.',
+  newerFormat:
+    'Your data is from a newer Moonvane. Update the app to save changes.',
 };
 
-/** Fills the persistent stores from storage, and makes them write each later change to it. */
+const reportResult = (
+  itemName: StoredItemName,
+  fault: StorageFault | null,
+): void => {
+  useStorageStore.setState(({ faults }) => ({
+    faults: { ...faults, [itemName]: fault },
+  }));
+  if (!fault) return;
+  const retry = { label: 'Retry', onPress: () => void synchronizeStorage() };
+  showToast({
+    message: FAULT_MESSAGES[fault],
+    isError: true,
+    action: fault === 'newerFormat' ? undefined : retry,
+  });
+};
+
+const reportInvalidData = (): void =>
+  showToast({
+    message:
+      'Some saved data was damaged and has been set aside. Check your places and settings.',
+    isError: true,
+  });
+
+const connectStores = (
+  storage: KeyValueStorage,
+): Record<StoredItemName, StoreConnection> => {
+  const connectItem = <State extends object>(
+    itemName: StoredItemName,
+    options: Pick<
+      ConnectionOptions<State>,
+      'store' | 'parseState' | 'mergeState'
+    >,
+  ): StoreConnection =>
+    connectStore({
+      ...options,
+      storage,
+      onResult: (fault) => reportResult(itemName, fault),
+      onInvalidData: reportInvalidData,
+    });
+
+  return {
+    settings: connectItem('settings', {
+      store: useSettingsStore,
+      parseState: parseSettingsState,
+    }),
+    locations: connectItem('locations', {
+      store: useLocationsStore,
+      parseState: parseLocationsState,
+      // Until the first read, the store holds only locations that were added since launch.
+      mergeState: ({ savedLocations = [] }, current) => ({
+        savedLocations: [...savedLocations, ...current.savedLocations],
+      }),
+    }),
+    lastFix: connectItem('lastFix', {
+      store: useLastFixStore,
+      parseState: parseLastFixState,
+    }),
+    firstLaunch: connectItem('firstLaunch', {
+      store: useFirstLaunchStore,
+      parseState: parseFirstLaunchState,
+    }),
+  };
+};
+
+/** Repeats every read and write that is outstanding. Never rejects. */
+export const synchronizeStorage = async (): Promise<void> => {
+  const { connections } = useStorageStore.getState();
+  if (!connections) return;
+  await Promise.all(
+    Object.values(connections).map(({ synchronize }) => synchronize()),
+  );
+  if (connections.locations.isLoaded()) clearMissingDefaultLocation();
+};
+
+/**
+ * Fills the persistent stores from storage, and makes them write each later change to it.
+ * Resolves within STARTUP_TIMEOUT_MS and never rejects. A later call in the same
+ * process, such as one from the Android widget task, keeps the state in memory.
+ */
 export const loadStoredState = async ({
   storage,
   deviceSettings,
 }: Pick<Services, 'storage' | 'deviceSettings'>): Promise<void> => {
-  useSettingsStore.setState({
-    clock24h: deviceSettings.uses24HourClock(),
-    distanceUnit: deviceSettings.getDistanceUnit(),
-  });
-  await Promise.all([
-    connectStore(useSettingsStore, storage),
-    connectStore(useLocationsStore, storage),
-    connectStore(useLastFixStore, storage),
-    connectStore(useFirstLaunchStore, storage),
-  ]);
+  let { connections } = useStorageStore.getState();
+  if (!connections) {
+    useSettingsStore.setState({
+      clock24h: deviceSettings.uses24HourClock(),
+      distanceUnit: deviceSettings.getDistanceUnit(),
+    });
+    connections = connectStores(storage);
+    useStorageStore.setState({ connections });
+  }
+  await raceWithTimeout(synchronizeStorage(), STARTUP_TIMEOUT_MS);
+
+  // An unreadable flag must not greet an existing user as new. The tabs can also ask for the permission.
+  if (!connections.firstLaunch.isLoaded()) completeFirstLaunch();
 };

@@ -7,3 +7,7 @@ export const showToast = (toast: Toast): void => {
 export const hideToast = (): void => {
   useToastStore.setState({ toast: null });
 };
+
+export const setToastClearance = (bottomClearance: number | null): void => {
+  useToastStore.setState({ bottomClearance });
+};

@@ -5,7 +5,9 @@ import type { SavedLocation } from '@/types/location';
 
 import { createPersistOptions } from './persist-options';
 
-interface LocationsState {
+export const MAX_LOCATION_COUNT = 1000;
+
+export interface LocationsState {
   /** Oldest first. */
   savedLocations: SavedLocation[];
 }
@@ -16,3 +18,12 @@ export const useLocationsStore = create<LocationsState>()(
     createPersistOptions('moonvane.locations'),
   ),
 );
+
+export const findLocation = (
+  { savedLocations }: LocationsState,
+  locationId: string | null | undefined,
+): SavedLocation | undefined =>
+  savedLocations.find(({ id }) => id === locationId);
+
+export const selectIsAtLimit = ({ savedLocations }: LocationsState): boolean =>
+  savedLocations.length >= MAX_LOCATION_COUNT;

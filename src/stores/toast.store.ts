@@ -8,6 +8,11 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
+  /** The height above the bottom inset that the toast must leave free. Null clears the tab bar. */
+  bottomClearance: number | null;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  bottomClearance: null,
+}));

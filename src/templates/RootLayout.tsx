@@ -26,6 +26,13 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.background },
 };
 
+// Neither is a native modal, which would cover the toast on iOS.
+const FORM_OPTIONS = { animation: 'fade_from_bottom' } as const;
+const SHEET_OPTIONS = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+} as const;
+
 void SplashScreen.preventAutoHideAsync();
 
 export const RootLayout = (): ReactElement | null => {
@@ -46,6 +53,9 @@ export const RootLayout = (): ReactElement | null => {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             <Stack.Screen name="welcome" options={{ animation: 'none' }} />
+            <Stack.Screen name="location-form" options={FORM_OPTIONS} />
+            <Stack.Screen name="location-picker" options={SHEET_OPTIONS} />
+            <Stack.Screen name="default-location" options={SHEET_OPTIONS} />
           </Stack>
           <ToastHost />
         </ThemeProvider>

@@ -1,8 +1,12 @@
 import type { Coordinates, Observer } from './geography';
 
-export interface SavedLocation extends Observer {
-  id: string;
+/** The part of a saved location that the user enters. */
+export interface LocationDetails extends Observer {
   name: string;
+}
+
+export interface SavedLocation extends LocationDetails {
+  id: string;
   /** ISO 8601. */
   createdAt: string;
   /** ISO 8601. */
@@ -28,3 +32,6 @@ export type LocationSelection =
 export type ActiveLocation = { label: string; observer: Observer } & (
   { source: 'gps'; fix: LocationFix } | { source: 'saved'; locationId: string }
 );
+
+/** What a new location is used for once it is saved: the `purpose` parameter of the form's route. */
+export type AddPurpose = 'pick' | 'default';

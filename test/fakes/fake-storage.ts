@@ -39,22 +39,61 @@ export const createStorageItems = ({
   }),
 });
 
+type Operation = 'read' | 'write';
+
+interface Fault {
+  operation: Operation;
+  keyPattern: RegExp;
+  remainingCount: number;
+}
+
 export class FakeStorage implements KeyValueStorage {
   items: Record<string, string>;
+  /** The key of each setItem call, failed ones included. */
+  attemptedWriteKeys: string[] = [];
+  private faults: Fault[] = [];
 
   constructor(items: Record<string, string> = {}) {
     this.items = { ...items };
   }
 
+  /** Rejects the next failureCount calls of operation whose key matches keyPattern. */
+  addFault(
+    operation: Operation,
+    keyPattern = /./,
+    failureCount = Infinity,
+  ): void {
+    this.faults.push({ operation, keyPattern, remainingCount: failureCount });
+  }
+
+  clearFaults(): void {
+    this.faults = [];
+  }
+
   async getItem(key: string): Promise<string | null> {
+    this.throwOnFault('read', key);
     return this.items[key] ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
+    this.attemptedWriteKeys.push(key);
+    this.throwOnFault('write', key);
     this.items[key] = value;
   }
 
   async removeItem(key: string): Promise<void> {
     delete this.items[key];
+  }
+
+  private throwOnFault(operation: Operation, key: string): void {
+    const fault = this.faults.find(
+      (candidate) =>
+        candidate.operation === operation &&
+        candidate.keyPattern.test(key) &&
+        candidate.remainingCount > 0,
+    );
+    if (!fault) return;
+    fault.remainingCount -= 1;
+    throw new Error(`Simulated ${operation} failure for key "${key}".`);
   }
 }

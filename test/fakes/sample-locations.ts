@@ -48,3 +48,13 @@ export const LONG_NAME_LOCATION = createLocationFixture(
   'Upper Wharfedale Wilderness Campground 2',
   { latitude: 54.19, longitude: -2.09, timezone: 'Europe/London' },
 );
+
+/** Returns "Site 1" to "Site <count>", spread over both hemispheres and three time zones. */
+export const createNumberedLocations = (count: number): SavedLocation[] =>
+  Array.from({ length: count }, (_, index) =>
+    createLocationFixture(`Site ${index + 1}`, {
+      latitude: ((index * 7.31) % 140) - 70,
+      longitude: ((index * 17.57) % 360) - 180,
+      timezone: [HOME, LOFOTEN_CAMP, BLUE_MOUNTAINS][index % 3]!.timezone,
+    }),
+  );

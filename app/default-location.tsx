@@ -1,0 +1,1 @@
+export { DefaultLocationPicker as default } from '@/templates/DefaultLocationPicker';

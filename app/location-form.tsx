@@ -1,0 +1,1 @@
+export { LocationForm as default } from '@/templates/LocationForm';

@@ -1,0 +1,120 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Clock } from '@/services/types';
+import { selectGpsAccess, useGpsStore } from '@/stores/gps.store';
+import { selectIsAtLimit, useLocationsStore } from '@/stores/locations.store';
+import { useSettingsStore } from '@/stores/settings.store';
+import { useViewStore } from '@/stores/view.store';
+import type { LocationDetails, SavedLocation } from '@/types/location';
+
+import {
+  clearMissingDefaultLocation,
+  selectGpsSource,
+  selectSavedSource,
+} from './settings';
+import { showToast } from './toast';
+import { pickLocation } from './view';
+
+export const LOCATION_LIMIT_MESSAGE =
+  'You can save up to 1,000 places. Delete one to add another.';
+
+const getSavedLocations = (): SavedLocation[] =>
+  useLocationsStore.getState().savedLocations;
+
+const setSavedLocations = (savedLocations: SavedLocation[]): void => {
+  useLocationsStore.setState({ savedLocations });
+};
+
+const getTimestamp = (clock: Clock): string =>
+  new Date(clock.getNowMs()).toISOString();
+
+export const starGps = (): void => {
+  selectGpsSource();
+  showToast({ message: 'The app and widgets now use GPS.' });
+};
+
+export const starLocation = ({ id, name }: SavedLocation): void => {
+  selectSavedSource(id);
+  showToast({ message: `The app and widgets now use ${name}.` });
+};
+
+/**
+ * Returns null at the limit of saved locations.
+ * The first location gets the star when GPS is unavailable, since nothing else can be shown.
+ */
+export const addLocation = (
+  clock: Clock,
+  details: LocationDetails,
+): SavedLocation | null => {
+  if (selectIsAtLimit(useLocationsStore.getState())) {
+    showToast({ message: LOCATION_LIMIT_MESSAGE, isError: true });
+    return null;
+  }
+  const timestamp = getTimestamp(clock);
+  const location = {
+    id: randomUUID(),
+    ...details,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+  const isFirst = getSavedLocations().length === 0;
+  setSavedLocations([...getSavedLocations(), location]);
+
+  if (isFirst && selectGpsAccess(useGpsStore.getState()) !== 'available') {
+    starLocation(location);
+  } else {
+    showToast({ message: `Added ${location.name}.` });
+  }
+  return location;
+};
+
+export const updateLocation = (
+  clock: Clock,
+  locationId: string,
+  details: LocationDetails,
+): void => {
+  setSavedLocations(
+    getSavedLocations().map((location) =>
+      location.id === locationId
+        ? { ...location, ...details, updatedAt: getTimestamp(clock) }
+        : location,
+    ),
+  );
+  showToast({ message: `Updated ${details.name}.` });
+};
+
+/** Shows a toast whose Undo restores the location at its index, with its star and its pick. */
+export const deleteLocation = (locationId: string): void => {
+  const index = getSavedLocations().findIndex(({ id }) => id === locationId);
+  const location = getSavedLocations()[index];
+  if (!location) return;
+  const { locationSource, defaultLocationId } = useSettingsStore.getState();
+  const { pickedLocation } = useViewStore.getState();
+  const wasDefault = defaultLocationId === locationId;
+  const wasPicked =
+    pickedLocation?.source === 'saved' &&
+    pickedLocation.locationId === locationId;
+
+  const listOthers = (): SavedLocation[] =>
+    getSavedLocations().filter(({ id }) => id !== locationId);
+
+  const restoreLocation = (): void => {
+    const savedLocations = listOthers();
+    savedLocations.splice(index, 0, location);
+    setSavedLocations(savedLocations);
+    if (wasDefault) {
+      useSettingsStore.setState({ locationSource, defaultLocationId });
+    }
+    if (wasPicked) pickLocation(pickedLocation);
+  };
+
+  setSavedLocations(listOthers());
+  if (wasDefault) clearMissingDefaultLocation();
+  if (wasPicked) pickLocation(null);
+
+  const hadStar = wasDefault && locationSource === 'saved';
+  showToast({
+    message: `Deleted ${location.name}.${hadStar ? ' GPS is now the default.' : ''}`,
+    action: { label: 'Undo', onPress: restoreLocation },
+  });
+};
