@@ -1,9 +1,12 @@
 import { APP_SCENARIOS } from './app';
 import { FINDER_SCENARIOS } from './finder';
+import { LOCATION_SCENARIOS, SETTINGS_SCENARIOS } from './locations';
 import type { Scenario } from './types';
 
 export const SCENARIO_GROUPS: Record<string, Scenario[]> = {
   Finder: FINDER_SCENARIOS,
+  Locations: LOCATION_SCENARIOS,
+  Settings: SETTINGS_SCENARIOS,
   App: APP_SCENARIOS,
 };
 

@@ -1,0 +1,22 @@
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+export const fillForm = async (page, fields) => {
+  for (const [name, text] of Object.entries(fields)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+};
+
+export const getLocationRow = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name},`) });
+
+/** Drags the row of the saved location with this name to the left. */
+export const swipeRow = async (page, name) => {
+  const row = getLocationRow(page, name);
+  await row.scrollIntoViewIfNeeded();
+  const { x, y, width } = await row.boundingBox();
+  await page.mouse.move(x + width - 10, y + 12);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 150, y + 12, { steps: 12 });
+  await page.mouse.up();
+};
