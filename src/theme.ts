@@ -10,6 +10,8 @@ export const colors = {
   primary: '#fafafa',
   secondary: '#a3a3a3',
   placeholder: '#8c8c8c',
+  /** Past events. Its contrast on surface is 4.8. */
+  dimmed: '#858585',
   accent: '#4ade80',
   'accent-light': '#86efac',
   'accent-dark': '#22c55e',
@@ -21,6 +23,7 @@ export const colors = {
   'sun-tint': '#2b1d05',
   twilight: '#93c5fd',
   'twilight-tint': '#111c38',
+  'night-tint': '#0c0e1c',
   error: '#f87171',
   'error-light': '#fecaca',
   destructive: '#991b1b',
@@ -37,3 +40,5 @@ export const fontFamilies = {
 export const GUTTER = 20;
 export const CARD_RADIUS = 20;
 export const MIN_TOUCH_TARGET = 44;
+/** Limits the system text size where several values share one row. */
+export const MAX_DENSE_FONT_SCALE = 1.3;

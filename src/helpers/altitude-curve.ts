@@ -19,6 +19,9 @@ const MIN_SUN_EXTENT_DEG = 8;
 /** In polar night the extent is this multiple of the depth at noon, which keeps the curve from flattening into a line. */
 const POLAR_NIGHT_EXTENT_RATIO = 6;
 
+/** Beyond this altitude the scale eases, because a pass through the zenith is a cusp on a linear one. */
+const MAX_LINEAR_ALTITUDE_DEG = 60;
+
 const SUN_HORIZON_Y = 2 / 3;
 
 /** Both axes run from 0 to 1: x over the day, and y downwards. */
@@ -49,8 +52,20 @@ export interface CurvePaths {
   horizonY: number;
 }
 
+/** The slope falls from 1 at MAX_LINEAR_ALTITUDE_DEG to 0 at the zenith and the nadir. */
+const easeAltitude = (altitudeDeg: number): number => {
+  const excessDeg = Math.max(
+    0,
+    Math.abs(altitudeDeg) - MAX_LINEAR_ALTITUDE_DEG,
+  );
+  const reductionDeg = excessDeg ** 2 / (2 * (90 - MAX_LINEAR_ALTITUDE_DEG));
+  return altitudeDeg - Math.sign(altitudeDeg) * reductionDeg;
+};
+
 const toHorizonOffsets = (altitudesDeg: number[]): number[] =>
-  altitudesDeg.map((altitudeDeg) => altitudeDeg - HORIZON_ALTITUDE_DEG);
+  altitudesDeg.map(
+    (altitudeDeg) => easeAltitude(altitudeDeg) - HORIZON_ALTITUDE_DEG,
+  );
 
 const toPoints = (yValues: number[]): CurvePoint[] =>
   yValues.map((y, index) => ({ x: index / (yValues.length - 1), y }));

@@ -18,6 +18,9 @@ export const toLocalDateTime = (timeMs: number, timezone: string): DateTime =>
 export const roundToMinute = (timeMs: number): number =>
   Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
 
+export const floorToMinute = (timeMs: number): number =>
+  Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
+
 /** Returns the earlier midnight where the end of DST repeats it. */
 const getDayStartMs = (dateTime: DateTime): number =>
   Math.min(

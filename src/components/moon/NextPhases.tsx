@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { MoonDisc } from '@/components/MoonDisc';
+import { Touchable } from '@/components/Touchable';
+import { getPrincipalPhaseAppearance } from '@/helpers/disc-geometry';
+import type { MoonPhaseView } from '@/helpers/moon-view';
+import { MAX_DENSE_FONT_SCALE } from '@/theme';
+
+const DISC_SIZE = 44;
+
+const PHASE_LABELS = {
+  new: 'New moon',
+  firstQuarter: 'First quarter',
+  full: 'Full moon',
+  lastQuarter: 'Last quarter',
+};
+
+interface NextPhasesProps {
+  phases: MoonPhaseView[];
+  latitude: number;
+  /** Later phases cannot be previewed. */
+  maximumMs: number;
+  onSelect: (timeMs: number) => void;
+}
+
+export const NextPhases = ({
+  phases,
+  latitude,
+  maximumMs,
+  onSelect,
+}: NextPhasesProps): ReactElement => (
+  <Card className="gap-3 py-4">
+    <AppText
+      variant="overline"
+      color="secondary"
+      role="heading"
+      className="px-4"
+    >
+      Next phases
+    </AppText>
+    <View className="flex-row px-1.5">
+      {phases.map(({ phase, timeMs, date }) => (
+        <Touchable
+          key={phase}
+          aria-label={`${PHASE_LABELS[phase]}, ${date}`}
+          accessibilityHint="Preview this phase"
+          disabled={timeMs > maximumMs}
+          onPress={() => onSelect(timeMs)}
+          className="flex-1 items-center"
+        >
+          <MoonDisc
+            size={DISC_SIZE}
+            appearance={getPrincipalPhaseAppearance(phase, latitude)}
+          />
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            className="mt-2"
+          >
+            {date}
+          </AppText>
+          <AppText
+            variant="chip"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            className="px-1 text-center"
+          >
+            {PHASE_LABELS[phase]}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  </Card>
+);

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { type ColorName, MAX_DENSE_FONT_SCALE } from '@/theme';
+
+interface SunTableRowProps {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+  detail?: string | null;
+  isHighlighted?: boolean;
+  /** A screen reader speaks it after the label. */
+  description: string;
+  children: ReactNode;
+}
+
+/** The detail wraps under the label when they do not fit, within the same row height. */
+export const SunTableRow = ({
+  icon,
+  color,
+  label,
+  detail,
+  isHighlighted = false,
+  description,
+  children,
+}: SunTableRowProps): ReactElement => (
+  <View
+    accessible
+    aria-label={`${label}: ${description}`}
+    className="min-h-[51px] flex-row items-center gap-2.5"
+  >
+    {isHighlighted && (
+      <View className="absolute -inset-x-2.5 inset-y-1.5 rounded-[14px] bg-white/[0.06]" />
+    )}
+    <Icon name={icon} size={21} color={color} />
+    <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <AppText
+        color={isHighlighted ? color : 'primary'}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+      {detail && (
+        <AppText
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        >
+          {detail}
+        </AppText>
+      )}
+    </View>
+    {children}
+  </View>
+);
