@@ -1,5 +1,5 @@
 import type { FakeServices } from '@test/fakes/create-fake-services';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { formatDegrees } from '@/helpers/format-angle';
 
@@ -22,13 +22,13 @@ export const ControlPanel = ({
   services,
   scenario,
 }: ControlPanelProps): ReactElement => {
-  const [status, setStatus] = useState(() => formatStatus(services));
+  const statusRef = useRef<HTMLOutputElement>(null);
 
+  // Writes to the DOM directly, so that the React profiler shows only the app's commits.
   useEffect(() => {
-    const timer = setInterval(
-      () => setStatus(formatStatus(services)),
-      POLL_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      if (statusRef.current) statusRef.current.value = formatStatus(services);
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [services]);
 
@@ -36,7 +36,7 @@ export const ControlPanel = ({
     <aside id="controls">
       <h1>Simulator</h1>
       <p>Drag anywhere, or press the arrow keys, to aim the phone.</p>
-      <output>{status}</output>
+      <output ref={statusRef} />
       <select
         aria-label="Scenario"
         value={getScenarioUrl(scenario)}

@@ -24,12 +24,12 @@ export const LocationHeader = ({
 }: LocationHeaderProps): ReactElement => {
   const label = location?.label ?? 'No location';
   return (
-    <View className="flex-row items-center justify-between gap-3 px-gutter py-2">
+    <View className="flex-row items-center justify-between gap-2 px-gutter py-2">
       <Touchable
         aria-label={`Location: ${label}`}
         accessibilityHint="Choose another place"
         onPress={() => router.navigate('/location-picker')}
-        className="min-h-touch shrink flex-row items-center gap-2 rounded-full bg-white/[0.06] pl-3.5 pr-3"
+        className="min-h-touch shrink flex-row items-center gap-1.5 rounded-full bg-white/[0.06] pl-3 pr-2"
       >
         <Icon
           name={location ? SOURCE_ICONS[location.source] : 'map-marker-off'}

@@ -6,6 +6,8 @@ export const DIAL_RADIUS = 140;
 export const DIAL_VIEW_BOX = `${-DIAL_RADIUS} ${-DIAL_RADIUS} ${2 * DIAL_RADIUS} ${2 * DIAL_RADIUS}`;
 /** Radius of the circle on which the moon and its path lie. */
 export const PATH_RADIUS = 83;
+/** Diameter of the moon's disc on the dial. */
+export const MARKER_SIZE = 38;
 
 export const getDialPoint = (
   azimuthDeg: number,

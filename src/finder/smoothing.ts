@@ -7,8 +7,8 @@ import type { OrientationSample } from '@/types/orientation';
 // One Euro filter (Casiez, Roussel and Vogel, 2012), tuned for the components of a unit vector.
 const SAMPLE_RATE_HZ = 30;
 const MIN_CUTOFF_HZ = 0.3;
-const SPEED_COEFFICIENT = 6;
-const DERIVATIVE_CUTOFF_HZ = 0.3;
+const SPEED_COEFFICIENT = 10;
+const DERIVATIVE_CUTOFF_HZ = 0.2;
 
 /** Beyond this pitch the horizontal component is mostly noise, so the heading is held. */
 const MAX_HEADING_PITCH_DEG = 88;

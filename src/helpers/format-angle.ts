@@ -46,6 +46,6 @@ export const formatAzimuth = (azimuthDeg: number, fractionDigits = 0): string =>
     fractionDigits,
   );
 
-/** "136° SE". */
+/** "136° SE". The compass point follows the rounded value, so each number has one name. */
 export const formatBearing = (azimuthDeg: number): string =>
-  `${formatAzimuth(azimuthDeg)} ${formatCompassPoint(azimuthDeg)}`;
+  `${formatAzimuth(azimuthDeg)} ${formatCompassPoint(Math.round(azimuthDeg))}`;

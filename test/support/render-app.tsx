@@ -1,6 +1,7 @@
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
 import { ServicesContext } from '@/hooks/use-services';
@@ -36,6 +37,7 @@ export const openTab = async (name) => {
 /**
  * Starts the real routes on fake services, as a new process would.
  * options are FakeServicesOptions; pass services instead to restart on the same storage.
+ * options.onCommit is called for each React commit.
  */
 export const renderApp = async (url = '/', options = {}) => {
   jest.useFakeTimers();
@@ -52,7 +54,9 @@ export const renderApp = async (url = '/', options = {}) => {
   const { getPathname, unmount } = renderRouter('./app', {
     initialUrl: url,
     wrapper: ({ children }) => (
-      <ServicesContext value={services}>{children}</ServicesContext>
+      <Profiler id="app" onRender={() => options.onCommit?.()}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </Profiler>
     ),
   });
   await advanceTime(0);

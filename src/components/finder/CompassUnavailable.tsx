@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { getManualDirections } from '@/finder/guidance';
 import type { FinderSky } from '@/hooks/use-finder-sky';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { AppText } from '../AppText';
-import { DialFace } from './DialFace';
-import { MoonPointer } from './MoonPointer';
+import { BearingChart } from './BearingChart';
 import { PositionTable } from './PositionTable';
 import { LocationStatusChip } from './StatusChips';
 
@@ -16,17 +14,16 @@ interface CompassUnavailableProps {
   sky: FinderSky;
 }
 
-/** A north-up chart and a table, for finding the moon without the sensors. */
+/** A chart and a table, for finding the moon without the sensors. */
 export const CompassUnavailable = ({
   sky,
 }: CompassUnavailableProps): ReactElement => {
   const isCompact = useIsCompact();
-  const northHeadingDeg = useSharedValue(0);
-  const dialSize = isCompact ? 164 : 240;
+  const isFixStale = sky.location.source === 'gps' && !sky.freshFix;
 
   return (
     <View className="grow justify-between gap-3">
-      <View className="items-center gap-1">
+      <View className={`items-center gap-1 ${isCompact ? 'pt-1' : 'pt-3'}`}>
         <AppText
           role="heading"
           variant={isCompact ? 'value' : 'title'}
@@ -34,24 +31,17 @@ export const CompassUnavailable = ({
         >
           Compass unavailable
         </AppText>
-        <AppText color="secondary" className="text-center">
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          color="secondary"
+          className="text-center"
+        >
           {getManualDirections(sky.moon, sky.path)}
         </AppText>
+        {isFixStale && <LocationStatusChip sky={sky} />}
       </View>
-      <View className="self-center" aria-hidden>
-        <DialFace size={dialSize} path={sky.path} hasUprightLabels />
-        <MoonPointer
-          dialSize={dialSize}
-          moon={sky.moon}
-          headingDeg={northHeadingDeg}
-        />
-      </View>
-      <View className="gap-3">
-        <View className="items-center">
-          <LocationStatusChip sky={sky} />
-        </View>
-        <PositionTable sky={sky} />
-      </View>
+      <BearingChart size={isCompact ? 150 : 250} sky={sky} />
+      <PositionTable sky={sky} />
     </View>
   );
 };

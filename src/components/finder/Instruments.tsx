@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { FinderSky } from '@/hooks/use-finder-sky';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import type { AnimatedPointing } from '@/hooks/use-tracking';
+import { useFinderStore } from '@/stores/finder.store';
 
 import { CompassRing } from './CompassRing';
 import { LEVEL_BAR_WIDTH, LevelBar } from './LevelBar';
@@ -25,6 +26,7 @@ export const Instruments = ({
   pointing,
 }: InstrumentsProps): ReactElement => {
   const [bounds, handleLayout] = useLayoutSize();
+  const isScreenDown = useFinderStore((state) => state.reading?.isScreenDown);
   const maxDialSize = Math.min(
     MAX_DIAL_SIZE,
     (bounds?.width ?? Infinity) - LEVEL_BAR_WIDTH - GAP,
@@ -48,7 +50,7 @@ export const Instruments = ({
       {dialSize !== null && (
         <View
           className="absolute inset-0 flex-row items-center justify-center"
-          style={{ gap: GAP }}
+          style={{ gap: GAP, opacity: isScreenDown ? 0.35 : 1 }}
         >
           <CompassRing
             size={dialSize}

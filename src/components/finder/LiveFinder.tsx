@@ -14,7 +14,7 @@ import { HorizonBanner } from './HorizonBanner';
 import { Instruments } from './Instruments';
 import { KeepAwake } from './KeepAwake';
 import { Readout } from './Readout';
-import { HeadingChip, LocationStatusChip } from './StatusChips';
+import { StatusChips } from './StatusChips';
 import { WarningBanner } from './WarningBanner';
 
 interface LiveFinderProps {
@@ -36,7 +36,7 @@ export const LiveFinder = ({ location }: LiveFinderProps): ReactElement => {
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerClassName={`grow px-gutter ${isCompact ? 'gap-1 pb-2' : 'gap-2 pb-3.5'}`}
+      contentContainerClassName={`grow px-gutter ${isCompact ? 'gap-1 pb-1.5' : 'gap-2 pb-3.5'}`}
     >
       <WarningBanner sky={sky} />
       <HorizonBanner sky={sky} />
@@ -47,11 +47,11 @@ export const LiveFinder = ({ location }: LiveFinderProps): ReactElement => {
           {isScreenActive && <KeepAwake />}
           <GuidanceText sky={sky} />
           <Instruments sky={sky} pointing={pointing} />
-          <View className="mb-1 flex-row flex-wrap justify-center gap-x-2 gap-y-1">
-            <HeadingChip sky={sky} />
-            <LocationStatusChip sky={sky} />
+          {/* On a short screen the chips come last, so banners push them out of view first. */}
+          <View className={isCompact ? 'flex-col-reverse gap-1.5' : 'gap-3'}>
+            <StatusChips sky={sky} />
+            <Readout sky={sky} />
           </View>
-          <Readout sky={sky} />
         </>
       )}
     </ScrollView>

@@ -6,14 +6,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { MoonPosition } from '@/astronomy';
-import { DIAL_RADIUS, PATH_RADIUS } from '@/finder/dial-geometry';
+import { DIAL_RADIUS, MARKER_SIZE, PATH_RADIUS } from '@/finder/dial-geometry';
 
 import { Arrow } from '../Arrow';
 import { MoonMarker } from './MoonMarker';
 
-// In the units of DIAL_RADIUS.
+/** In the units of DIAL_RADIUS. */
 const ARROW_SIZE = 124;
-const MARKER_SIZE = 38;
 
 const styles = StyleSheet.create({
   layer: {

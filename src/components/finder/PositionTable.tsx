@@ -30,8 +30,9 @@ const TableRow = ({
         key={index}
         variant={variant}
         color={isDimmed ? 'secondary' : 'primary'}
-        maxFontSizeMultiplier={1.3}
-        className={`${index === 1 ? 'flex-[1.2]' : 'flex-1'} ${index > 0 ? 'text-right' : ''}`}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={`flex-1 ${index > 0 ? 'text-right' : ''}`}
       >
         {text}
       </AppText>
@@ -80,7 +81,7 @@ export const PositionTable = ({
     <RowCard>
       <TableRow
         cells={['Time', 'Azimuth', 'Altitude']}
-        variant="overline"
+        variant="caption"
         isDimmed
       />
       <TableRow {...createRowProps('Now', moon)} variant="heading" />

@@ -78,10 +78,11 @@ export const Readout = ({ sky: { moon } }: ReadoutProps): ReactElement => {
   const isOnTarget = useFinderStore((state) => state.isOnTarget);
   const isCompact = useIsCompact();
 
+  const captionPrefix = isCompact ? 'Moon' : 'Moon at';
   const columns: ReadoutColumnProps[] = [
     {
       label: 'Azimuth',
-      caption: `Moon at ${formatBearing(moon.azimuthDeg)}`,
+      caption: `${captionPrefix} ${formatBearing(moon.azimuthDeg)}`,
       delta: reading
         ? describeDelta(
             reading.azimuthDeltaDeg,
@@ -92,7 +93,7 @@ export const Readout = ({ sky: { moon } }: ReadoutProps): ReactElement => {
     },
     {
       label: 'Altitude',
-      caption: `Moon at ${formatDegrees(moon.altitudeDeg)}`,
+      caption: `${captionPrefix} ${formatDegrees(moon.altitudeDeg)}`,
       delta: reading
         ? describeDelta(
             reading.altitudeDeltaDeg,
@@ -112,12 +113,12 @@ export const Readout = ({ sky: { moon } }: ReadoutProps): ReactElement => {
         .join(' ')}
       accessibilityHint="Opens the moon’s details"
       onPress={() => router.navigate('/moon')}
-      className={`flex-row items-center gap-2 rounded-card pl-4 pr-2 ${isCompact ? 'py-2.5' : 'py-4'} ${isOnTarget ? 'bg-target-edge' : 'bg-surface'}`}
+      className={`flex-row items-center gap-2 rounded-card pl-4 pr-2 ${isCompact ? 'py-2' : 'py-4'} ${isOnTarget ? 'bg-target-edge' : 'bg-surface'}`}
     >
       {columns.map((column) => (
         <ReadoutColumn key={column.label} {...column} />
       ))}
-      <View className="absolute right-2">
+      <View className={`absolute right-2 ${isCompact ? 'top-2' : ''}`}>
         <Icon name="chevron-right" />
       </View>
     </Touchable>

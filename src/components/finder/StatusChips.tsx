@@ -5,6 +5,7 @@ import { getFixAgeMs } from '@/helpers/active-location';
 import { formatBearing } from '@/helpers/format-angle';
 import { formatAge } from '@/helpers/format-time';
 import type { FinderSky } from '@/hooks/use-finder-sky';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useFinderStore } from '@/stores/finder.store';
 
 import { AppText } from '../AppText';
@@ -21,12 +22,20 @@ const StatusChip = ({
   className = '',
 }: StatusChipProps): ReactElement => (
   <View
-    className={`min-h-7 flex-row items-center justify-center gap-2 rounded-full bg-white/[0.06] px-3 ${className}`}
+    className={`min-h-7 shrink flex-row items-center justify-center gap-2 rounded-full bg-white/[0.06] px-3 ${className}`}
   >
     <View
       className={`size-[7px] rounded-full ${isReliable ? 'bg-accent' : 'bg-sun'}`}
     />
-    <AppText variant="chip">{label}</AppText>
+    <AppText
+      variant="chip"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.3}
+      className="shrink"
+    >
+      {label}
+    </AppText>
   </View>
 );
 
@@ -52,21 +61,27 @@ export const LocationStatusChip = ({ sky }: StatusChipsProps): ReactElement => (
   <StatusChip {...getLocationChip(sky)} />
 );
 
-export const HeadingChip = ({ sky }: StatusChipsProps): ReactElement => {
+/** Each minimum width fits the longest bearing, so the row does not move as the heading changes. */
+const HeadingChip = ({ sky }: StatusChipsProps): ReactElement => {
   const headingDeg = useFinderStore((state) => state.reading?.headingDeg);
   const needsCalibration = useFinderStore((state) => state.needsCalibration);
+  const isCompact = useIsCompact();
   const isTrueNorth = sky.declinationDeg !== null;
-  const reference = isTrueNorth ? 'True north' : 'Magnetic north';
+  const bearing =
+    headingDeg === undefined ? '' : `${formatBearing(headingDeg)} · `;
+  const reference = isTrueNorth ? 'True' : 'Magnetic';
   return (
     <StatusChip
-      label={
-        headingDeg === undefined
-          ? reference
-          : `${formatBearing(headingDeg)} · ${reference}`
-      }
+      label={`${bearing}${reference}${isCompact ? '' : ' north'}`}
       isReliable={isTrueNorth && !needsCalibration}
-      // The width of the longest bearing, so that the row does not move as the heading changes.
-      className={isTrueNorth ? 'min-w-[172px]' : 'min-w-[200px]'}
+      className={isCompact ? 'min-w-[138px]' : 'min-w-[172px]'}
     />
   );
 };
+
+export const StatusChips = ({ sky }: StatusChipsProps): ReactElement => (
+  <View className="flex-row justify-center gap-2">
+    <HeadingChip sky={sky} />
+    <LocationStatusChip sky={sky} />
+  </View>
+);

@@ -62,7 +62,7 @@ export const WidgetPermissionStep = ({
   <WelcomeStep
     illustration={<WidgetTiles />}
     title="Widgets that travel"
-    subtitle="Let them follow you from place to place."
+    subtitle="Let them follow you as you move."
     explanations={EXPLANATIONS}
   >
     <Button label="Allow always" isBusy={isBusy} onPress={onAllow} />
