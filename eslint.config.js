@@ -13,6 +13,7 @@ const LAYER_GROUPS = [
   ['./src/components', './src/hooks'],
   ['./src/actions'],
   ['./src/stores', './src/services'],
+  ['./src/widgets'],
   ['./src/finder', './src/helpers', './src/astronomy', './src/types'],
 ];
 

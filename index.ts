@@ -5,10 +5,7 @@ import { registerRootComponent } from 'expo';
 
 import { createRootComponent } from '@/create-root-component';
 import { deviceServices } from '@/services/device-services';
+import { registerWidgetTask } from '@/services/widgets.service';
 
-registerRootComponent(
-  createRootComponent({
-    ...deviceServices,
-    widgetPublisher: { publish: async () => {} },
-  }),
-);
+registerRootComponent(createRootComponent(deviceServices));
+registerWidgetTask();

@@ -18,6 +18,7 @@ export const colors = {
   'target-text': '#dcfce7',
   'target-center': '#15803d',
   'target-edge': '#052e16',
+  'moon-tint': '#1c1f26',
   sun: '#fbbf24',
   'sun-core': '#fef3c7',
   'sun-tint': '#2b1d05',

@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ToastHost';
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
+import { useWidgetPublisher } from '@/hooks/use-widget-publisher';
 import { colors, fontFamilies } from '@/theme';
 
 const FONTS = {
@@ -37,6 +38,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export const RootLayout = (): ReactElement | null => {
   const isStarted = useAppLifecycle();
+  useWidgetPublisher(isStarted);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = isStarted && (areFontsLoaded || fontError !== null);
 

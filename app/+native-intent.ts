@@ -1,0 +1,1 @@
+export { handleSystemLink as redirectSystemPath } from '@/actions/widgets';

@@ -1,0 +1,54 @@
+/**
+ * The entry point of the script that the iOS extension runs in JavaScriptCore.
+ * WidgetEngine.swift calls these exports with strings and numbers.
+ */
+
+import type { WidgetDevice } from './location';
+import {
+  parseSnapshot,
+  type SnapshotInputs,
+  usesDeviceLocation,
+} from './snapshot';
+import { buildWidgetEntry, buildWidgetTimeline } from './timeline';
+
+export const needsFix = (snapshotJson: string | null): boolean =>
+  usesDeviceLocation(parseSnapshot(snapshotJson));
+
+export const buildTimelineJson = (
+  snapshotJson: string | null,
+  nowMs: number,
+  deviceJson: string,
+): string =>
+  JSON.stringify(
+    buildWidgetTimeline(
+      parseSnapshot(snapshotJson),
+      nowMs,
+      JSON.parse(deviceJson) as WidgetDevice,
+    ),
+  );
+
+const createGreenwichSnapshot = (nowMs: number): SnapshotInputs => ({
+  schemaVersion: 1,
+  generatedAt: new Date(nowMs).toISOString(),
+  locationLabel: 'Greenwich',
+  observer: { latitude: 51.48, longitude: 0, timezone: 'Europe/London' },
+  locationSource: 'saved',
+  fixTime: null,
+  clock24h: true,
+});
+
+/** Returns one entry for the widget gallery. It shows the sky of Greenwich until the app has a location. */
+export const buildPreviewJson = (
+  snapshotJson: string | null,
+  nowMs: number,
+  deviceJson: string,
+): string => {
+  const snapshot = parseSnapshot(snapshotJson);
+  return JSON.stringify(
+    buildWidgetEntry(
+      typeof snapshot === 'string' ? createGreenwichSnapshot(nowMs) : snapshot,
+      nowMs,
+      JSON.parse(deviceJson) as WidgetDevice,
+    ),
+  );
+};
