@@ -34,7 +34,7 @@ module.exports = defineConfig([
     'ios',
     'android',
     'coverage',
-    'targets/widget/assets/engine',
+    'targets/widget/assets',
   ]),
   expoConfig,
   prettierConfig,

@@ -8,6 +8,7 @@ import { createRootComponent } from '@/create-root-component';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { openPreviewSession } from './preview-session';
 import { createSimulator } from './simulator/create-simulator';
+import { WidgetGallery } from './widget-gallery/WidgetGallery';
 
 const { scenario, storage } = openPreviewSession();
 const services = createFakeServices(scenario.options);
@@ -18,4 +19,8 @@ const App = createRootComponent({
   DateTimePicker: BrowserDateTimePicker,
 });
 
-registerRootComponent(createSimulator(App, services, scenario));
+registerRootComponent(
+  location.pathname === '/widgets'
+    ? WidgetGallery
+    : createSimulator(App, services, scenario),
+);

@@ -45,7 +45,9 @@ test('widget text stays clear of the edges', async ({ page }) => {
         .filter((span) => {
           const text = span.getBoundingClientRect();
           const widget = span.closest('.widget').getBoundingClientRect();
-          return widget.right - text.right < 9 || widget.bottom - text.bottom < 8;
+          return (
+            widget.right - text.right < 9 || widget.bottom - text.bottom < 8
+          );
         })
         .map((span) => `${span.closest('.widget').title}: ${span.textContent}`),
     );

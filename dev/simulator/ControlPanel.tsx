@@ -52,6 +52,7 @@ export const ControlPanel = ({
           </optgroup>
         ))}
       </select>
+      <a href="/widgets">Widget gallery</a>
     </aside>
   );
 };

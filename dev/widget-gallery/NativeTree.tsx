@@ -98,7 +98,9 @@ export const NativeTree = ({ tree }: { tree: WidgetTree }): ReactElement => {
   switch (tree.type as string) {
     case 'LinearLayoutWidget':
       return (
-        <div style={{ ...style, ...getLinearLayoutStyle(props) }}>{children}</div>
+        <div style={{ ...style, ...getLinearLayoutStyle(props) }}>
+          {children}
+        </div>
       );
     case 'FrameLayoutWidget':
       return (

@@ -1,9 +1,8 @@
+import { HOME, LONG_NAME_LOCATION, TROMSO } from '@test/fakes/sample-locations';
 import {
-  HOME,
-  LONG_NAME_LOCATION,
-  TROMSO,
-} from '@test/fakes/sample-locations';
-import { createSnapshotFixture, type SnapshotOptions } from '@test/fakes/sample-snapshots';
+  createSnapshotFixture,
+  type SnapshotOptions,
+} from '@test/fakes/sample-snapshots';
 
 import type { StoredSnapshot } from '@/widgets/snapshot';
 

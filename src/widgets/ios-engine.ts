@@ -3,7 +3,7 @@
  * WidgetEngine.swift calls these exports with strings and numbers.
  */
 
-import type { WidgetDevice } from './location';
+import type { WidgetDevice } from './model';
 import {
   parseSnapshot,
   type SnapshotInputs,

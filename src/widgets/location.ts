@@ -1,18 +1,12 @@
 import { GPS_LOCATION_LABEL } from '@/helpers/active-location';
 import { isValidTimezone } from '@/helpers/time';
 import type { Observer } from '@/types/geography';
-import type { LocationFix } from '@/types/location';
 
+import type { WidgetDevice } from './model';
 import type { SnapshotInputs } from './snapshot';
 
 /** "Current location" does not fit the corner of a small widget. */
 const SHORT_GPS_LABEL = 'Here';
-
-/** The state of the device at the time of a refresh. */
-export interface WidgetDevice {
-  timezone: string;
-  fix?: Omit<LocationFix, 'accuracyM'> | null;
-}
 
 export interface WidgetLocation {
   label: string;

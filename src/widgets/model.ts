@@ -1,6 +1,6 @@
 /**
  * What the widget layouts draw. The Swift types are generated from this file, so it
- * has no imports, unions or inline object types. Run `npm run generate-widget-types` after a change.
+ * has no imports, no inline object types and no unions except with null. Run `npm run generate-widget-types` after a change.
  */
 
 /** A label with its value, such as "Moonset", "4:05", "AM +1". */
@@ -130,4 +130,17 @@ export interface WidgetEntry {
 
 export interface WidgetTimeline {
   entries: WidgetEntry[];
+}
+
+export interface WidgetFix {
+  latitude: number;
+  longitude: number;
+  /** ISO 8601. */
+  timestamp: string;
+}
+
+/** The state of the device at the time of a refresh. */
+export interface WidgetDevice {
+  timezone: string;
+  fix?: WidgetFix | null;
 }

@@ -123,7 +123,7 @@ const buildMoonContent = (
     positionValues: [
       {
         label: 'Altitude',
-        text: formatDegrees(altitudeDeg),
+        text: horizonAngle,
         suffix: isUp ? '' : 'below',
       },
       { label: 'Azimuth', text: bearing, suffix: '' },

@@ -20,6 +20,7 @@ import {
 import { getLocalDay } from '@/helpers/time';
 import type { Observer } from '@/types/geography';
 
+import { cropCurve } from './arc';
 import { cacheUntilExpiry } from './cache';
 import { buildAccessibilityLabel, buildInlineText } from './caption';
 import {
@@ -71,7 +72,7 @@ const computeDayDetails = (
       sunset: describeKind('sunset'),
       lastLight: describeKind('lastLight'),
     },
-    curve: buildSunCurve(day, observer),
+    curve: cropCurve(buildSunCurve(day, observer)),
     expiryMs: day.endMs,
   };
 };
@@ -132,7 +133,10 @@ const buildValues = (
 ) => {
   const { firstLight, sunrise, sunset, lastLight } = times;
   const nextEvent = toShortValue(next.label, next);
-  const shared = { nextEvent, lightValues: [firstLight, lastLight].map(toValue) };
+  const shared = {
+    nextEvent,
+    lightValues: [firstLight, lastLight].map(toValue),
+  };
 
   if (polarText) {
     return {

@@ -1,8 +1,13 @@
 import { MINUTE_MS } from '@/helpers/time';
 
 import { buildCaption } from './caption';
-import { resolveWidgetLocation, type WidgetDevice } from './location';
-import type { WidgetEntry, WidgetNotice, WidgetTimeline } from './model';
+import { resolveWidgetLocation } from './location';
+import type {
+  WidgetDevice,
+  WidgetEntry,
+  WidgetNotice,
+  WidgetTimeline,
+} from './model';
 import { createMoonContentBuilder } from './moon-content';
 import type { StoredSnapshot } from './snapshot';
 import { createSunContentBuilder } from './sun-content';

@@ -25,11 +25,11 @@ import { TextLine } from './TextLine';
 import { FILL_STYLE, WidgetFrame } from './WidgetFrame';
 
 /** The largest share of the content's width that the disc takes beside text. */
-const SQUARE_DISC_RATIO = 0.5;
+const SQUARE_DISC_RATIO = 0.54;
 const WIDE_DISC_RATIO = 0.4;
 
 /** At scale 1. In a taller widget the text stays together beside the disc. */
-const MAX_WIDE_TEXT_HEIGHT = 150;
+const MAX_WIDE_TEXT_HEIGHT = 138;
 
 interface MoonWidgetProps {
   content: WidgetContent;
@@ -106,24 +106,29 @@ const SquareContent = (props: MoonWidgetProps) => {
     contentWidth * SQUARE_DISC_RATIO,
     contentHeight - details.height - gap,
   );
-  return (<FlexWidget style={FILL_STYLE}>
-    <SplitRow
-      gap={gap}
-      start={<Disc disc={moon.disc} size={discSize} />}
-      end={[
-        <TextLine
-          key="illumination"
-          spans={[{ text: moon.illuminationText, weight: 'semibold' }]}
-          fontSize={FONT_SIZES.percentage * scale}
-          maxWidth={contentWidth - discSize - gap}
-        />,
-        <SecondaryLine
-          key="location"
-          text={caption.shortLocationLabel}
-          fontSize={FONT_SIZES.label * scale}
-        />,
-      ]}
-    /><Spacer />{details.element}</FlexWidget>);
+  return (
+    <FlexWidget style={FILL_STYLE}>
+      <SplitRow
+        gap={gap}
+        start={<Disc disc={moon.disc} size={discSize} />}
+        end={[
+          <TextLine
+            key="illumination"
+            spans={[{ text: moon.illuminationText, weight: 'semibold' }]}
+            fontSize={FONT_SIZES.percentage * scale}
+            maxWidth={contentWidth - discSize - gap}
+          />,
+          <SecondaryLine
+            key="location"
+            text={caption.shortLocationLabel}
+            fontSize={FONT_SIZES.label * scale}
+          />,
+        ]}
+      />
+      <Spacer />
+      {details.element}
+    </FlexWidget>
+  );
 };
 
 const TallContent = (props: MoonWidgetProps) => {
@@ -133,29 +138,42 @@ const TallContent = (props: MoonWidgetProps) => {
     contentWidth,
     contentHeight - details.height - 10 * scale,
   );
-  return (<FlexWidget style={FILL_STYLE}><FlexWidget
-      style={{
-        width: 'match_parent',
-        height: 0,
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        marginBottom: 8 * scale,
-      }}
-    >
-      <Disc disc={props.content.moon.disc} size={discSize} />
-    </FlexWidget>{details.element}</FlexWidget>);
+  return (
+    <FlexWidget style={FILL_STYLE}>
+      <FlexWidget
+        style={{
+          width: 'match_parent',
+          height: 0,
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: 'center',
+          marginBottom: 8 * scale,
+        }}
+      >
+        <Disc disc={props.content.moon.disc} size={discSize} />
+      </FlexWidget>
+      {details.element}
+    </FlexWidget>
+  );
 };
 
 const WideContent = ({ content, layout }: MoonWidgetProps) => {
   const { moon, caption } = content;
-  const { scale, contentWidth, contentHeight } = layout;
+  const { shape, scale, contentWidth, contentHeight } = layout;
   const gap = 16 * scale;
   const discSize = Math.min(contentHeight, contentWidth * WIDE_DISC_RATIO);
   const textWidth = contentWidth - discSize - gap;
-  const columnWidth = Math.floor(textWidth / 2);
-  const renderRow = (values: WidgetValue[]) => (
-    <FlexWidget style={{ flexDirection: 'row', paddingTop: 6 * scale }}>
+  const { positionValues, passValues } = moon;
+  const rows =
+    shape === 'strip'
+      ? [[...positionValues, ...passValues]]
+      : [positionValues, passValues];
+  const columnWidth = Math.floor(textWidth / rows[0]!.length);
+  const renderRow = (values: WidgetValue[], index: number) => (
+    <FlexWidget
+      key={index}
+      style={{ flexDirection: 'row', paddingTop: 6 * scale }}
+    >
       {values.map((value) => (
         <FlexWidget key={value.label} style={{ width: columnWidth }}>
           <Statistic
@@ -171,8 +189,8 @@ const WideContent = ({ content, layout }: MoonWidgetProps) => {
   return (
     <FlexWidget
       style={{
-...FILL_STYLE,
- flexDirection: 'row',
+        ...FILL_STYLE,
+        flexDirection: 'row',
         alignItems: 'center',
       }}
     >
@@ -189,27 +207,38 @@ const WideContent = ({ content, layout }: MoonWidgetProps) => {
           fontSize={FONT_SIZES.title * scale}
           maxWidth={textWidth}
         />
-        <SecondaryLine text={moon.subtitle} fontSize={FONT_SIZES.body * scale} />
+        <SecondaryLine
+          text={moon.subtitle}
+          fontSize={FONT_SIZES.body * scale}
+        />
         {buildAgeLine(caption, layout).element}
         <Spacer />
-        {renderRow(moon.positionValues)}
-        {renderRow(moon.passValues)}
+        {rows.map(renderRow)}
       </FlexWidget>
     </FlexWidget>
   );
 };
 
-const CONTENTS = { square: SquareContent, tall: TallContent, wide: WideContent };
+const CONTENTS = {
+  square: SquareContent,
+  tall: TallContent,
+  wide: WideContent,
+  strip: WideContent,
+};
 
-export const MoonWidget = ({ content, layout }: MoonWidgetProps): ReactElement => {
+export const MoonWidget = ({
+  content,
+  layout,
+}: MoonWidgetProps): ReactElement => {
   const Content = CONTENTS[layout.shape];
   return (
-  <WidgetFrame
-    subject="moon"
-    tint="moon-tint"
-    layout={layout}
-    accessibilityLabel={content.moon.accessibilityLabel}
-  >
-    <Content content={content} layout={layout} />
-  </WidgetFrame>
-);};
+    <WidgetFrame
+      subject="moon"
+      tint="moon-tint"
+      layout={layout}
+      accessibilityLabel={content.moon.accessibilityLabel}
+    >
+      <Content content={content} layout={layout} />
+    </WidgetFrame>
+  );
+};

@@ -21,6 +21,7 @@ import { WidgetFrame } from './WidgetFrame';
 
 /** At scale 1: keeps the marker clear of the text above and below the arc. */
 const ARC_MARGIN = 9;
+const MIN_ARC_HEIGHT = 10;
 const MAX_ARC_ASPECT_RATIO = 0.8;
 
 interface SunWidgetProps {
@@ -28,7 +29,10 @@ interface SunWidgetProps {
   layout: WidgetLayout;
 }
 
-const buildSmallHeader = ({ content, layout }: SunWidgetProps): MeasuredPart => {
+const buildSmallHeader = ({
+  content,
+  layout,
+}: SunWidgetProps): MeasuredPart => {
   const { sun, caption } = content;
   const { scale, contentWidth } = layout;
   const labelSize = FONT_SIZES.label * scale;
@@ -77,9 +81,14 @@ const buildWideHeader = ({ content, layout }: SunWidgetProps): MeasuredPart => {
         gap={10 * scale}
         alignItems="center"
         start={
-          <TextLine spans={toValueSpans(title, 'semibold')} fontSize={titleSize} />
+          <TextLine
+            spans={toValueSpans(title, 'semibold')}
+            fontSize={titleSize}
+          />
         }
-        end={<SecondaryLine text={subtitle} fontSize={FONT_SIZES.body * scale} />}
+        end={
+          <SecondaryLine text={subtitle} fontSize={FONT_SIZES.body * scale} />
+        }
       />
     ),
     height: getLineHeight(titleSize),
@@ -122,7 +131,7 @@ export const SunWidget = (props: SunWidgetProps): ReactElement => {
   const { content, layout } = props;
   const { sun, caption } = content;
   const { shape, scale, padding, contentWidth, contentHeight } = layout;
-  const isWide = shape === 'wide';
+  const isWide = shape === 'wide' || shape === 'strip';
   const header = isWide ? buildWideHeader(props) : buildSmallHeader(props);
   const footer = isWide
     ? buildWideFooter(props)
@@ -131,7 +140,7 @@ export const SunWidget = (props: SunWidgetProps): ReactElement => {
 
   const freeHeight = contentHeight - header.height - age.height - footer.height;
   const arcHeight = Math.min(
-    freeHeight - 2 * ARC_MARGIN * scale,
+    Math.max(freeHeight - 2 * ARC_MARGIN * scale, MIN_ARC_HEIGHT * scale),
     contentWidth * MAX_ARC_ASPECT_RATIO,
   );
   const arcTop =

@@ -10,7 +10,11 @@ import { type ColorName, colors, fontFamilies } from '@/theme';
 import type { WidgetValue } from '../model';
 import { estimateWidthEm, FONT_PADDING_EM } from './text-metrics';
 
-const FONT_WEIGHTS = { regular: '400', medium: '500', semibold: '600' } as const;
+const FONT_WEIGHTS = {
+  regular: '400',
+  medium: '500',
+  semibold: '600',
+} as const;
 
 export interface TextSpan {
   text: string;

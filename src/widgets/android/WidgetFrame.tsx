@@ -10,7 +10,10 @@ import { CARD_RADIUS, type ColorName, colors } from '@/theme';
 import { WIDGET_LINKS, type WidgetSubject } from '../links';
 import type { WidgetLayout } from './layout';
 
-export const FILL_STYLE = { width: 'match_parent', height: 'match_parent' } as const;
+export const FILL_STYLE = {
+  width: 'match_parent',
+  height: 'match_parent',
+} as const;
 
 interface WidgetFrameProps {
   subject: WidgetSubject;

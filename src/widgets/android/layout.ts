@@ -1,16 +1,20 @@
-import { clamp } from '@/helpers/math';
-
 /** The minimum in app.json. Some launchers report 0 until the first resize. */
 const MIN_SIDE_DP = 110;
 const MIN_WIDE_WIDTH_DP = 240;
 const MIN_WIDE_ASPECT_RATIO = 1.2;
+const MIN_STRIP_ASPECT_RATIO = 3.2;
 const MIN_TALL_ASPECT_RATIO = 1.25;
 const MAX_SCALE = 1.6;
 
-/** The sizes at which scale is 1. */
-const BASE_SIDE_DP = 154;
-const BASE_WIDE_WIDTH_DP = 300;
 const BASE_PADDING_DP = 14;
+
+/** The size of each shape at which scale is 1. A strip is a wide widget on a landscape home screen. */
+const BASE_SIZES = {
+  square: { width: 154, height: 154 },
+  tall: { width: 140, height: 190 },
+  wide: { width: 300, height: 154 },
+  strip: { width: 420, height: 126 },
+};
 
 export interface WidgetSize {
   width: number;
@@ -19,7 +23,7 @@ export interface WidgetSize {
 
 /** Lengths are in dp. */
 export interface WidgetLayout extends WidgetSize {
-  shape: 'square' | 'tall' | 'wide';
+  shape: keyof typeof BASE_SIZES;
   /** Multiplies each font size and gap. */
   scale: number;
   padding: number;
@@ -29,7 +33,7 @@ export interface WidgetLayout extends WidgetSize {
 
 const selectShape = ({ width, height }: WidgetSize): WidgetLayout['shape'] => {
   if (width >= MIN_WIDE_WIDTH_DP && width >= height * MIN_WIDE_ASPECT_RATIO) {
-    return 'wide';
+    return width >= height * MIN_STRIP_ASPECT_RATIO ? 'strip' : 'wide';
   }
   return height >= width * MIN_TALL_ASPECT_RATIO ? 'tall' : 'square';
 };
@@ -39,12 +43,8 @@ export const computeLayout = (size: WidgetSize): WidgetLayout => {
   const width = Math.max(MIN_SIDE_DP, size.width);
   const height = Math.max(MIN_SIDE_DP, size.height);
   const shape = selectShape({ width, height });
-  const baseWidth = shape === 'wide' ? BASE_WIDE_WIDTH_DP : BASE_SIDE_DP;
-  const scale = clamp(
-    Math.min(width / baseWidth, height / BASE_SIDE_DP),
-    0,
-    MAX_SCALE,
-  );
+  const base = BASE_SIZES[shape];
+  const scale = Math.min(width / base.width, height / base.height, MAX_SCALE);
   const padding = Math.round(BASE_PADDING_DP * scale);
   return {
     shape,

@@ -42,7 +42,9 @@ export const SplitRow = ({
   gap,
   alignItems = 'flex-start',
 }: SplitRowProps): ReactElement => (
-  <FlexWidget style={{ flexDirection: 'row', width: 'match_parent', alignItems }}>
+  <FlexWidget
+    style={{ flexDirection: 'row', width: 'match_parent', alignItems }}
+  >
     {start}
     <FlexWidget
       style={{ width: 0, flex: 1, marginLeft: gap, alignItems: 'flex-end' }}
