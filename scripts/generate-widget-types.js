@@ -28,7 +28,9 @@ const generateSwift = async () => {
     },
   });
   const header = `// Generated from ${SOURCE_PATH} by \`npm run generate-widget-types\`. Do not edit.`;
-  return [header, '', ...lines.slice(lines.indexOf('import Foundation'))].join('\n');
+  return [header, '', ...lines.slice(lines.indexOf('import Foundation'))].join(
+    '\n',
+  );
 };
 
 const main = async () => {

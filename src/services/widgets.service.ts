@@ -5,7 +5,7 @@ import { SNAPSHOT_STORAGE_KEY } from '@/widgets/snapshot';
 import type { WidgetPublisher } from './types';
 
 /** Also in app.json and SnapshotStore.swift. */
-export const APP_GROUP = 'group.app.moonvane';
+const APP_GROUP = 'group.app.moonvane';
 
 const sharedStorage = new ExtensionStorage(APP_GROUP);
 

@@ -2,6 +2,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { colors } from '@/theme';
 
+import { describeAndroidWidgets } from './android-widgets';
 import { type PrebuildOutput, runPrebuild } from './run-prebuild';
 
 const { Manifest } = AndroidConfig;
@@ -18,6 +19,8 @@ describe('expo prebuild for Android', () => {
   });
 
   afterAll(() => output.remove());
+
+  describeAndroidWidgets(() => output);
 
   const readResource = (relativePath: string) =>
     output.readText(`android/app/src/main/res/${relativePath}`);

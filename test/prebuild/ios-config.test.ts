@@ -2,6 +2,7 @@ import plist from '@expo/plist';
 
 import { colors } from '@/theme';
 
+import { describeIosWidgets } from './ios-widgets';
 import { type PrebuildOutput, runPrebuild } from './run-prebuild';
 
 describe('expo prebuild for iOS', () => {
@@ -14,6 +15,8 @@ describe('expo prebuild for iOS', () => {
   });
 
   afterAll(() => output.remove());
+
+  describeIosWidgets(() => output);
 
   it.each([
     ['NSLocationWhenInUseUsageDescription', 'where the moon and sun are'],
