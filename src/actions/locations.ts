@@ -57,7 +57,10 @@ export const addLocation = (
     createdAt: timestamp,
     updatedAt: timestamp,
   };
-  const isFirst = getSavedLocations().length === 0;
+  // A default without any location means that the stored list could not be read.
+  const isFirst =
+    getSavedLocations().length === 0 &&
+    useSettingsStore.getState().defaultLocationId === null;
   setSavedLocations([...getSavedLocations(), location]);
 
   if (isFirst && selectGpsAccess(useGpsStore.getState()) !== 'available') {

@@ -17,22 +17,29 @@ import {
   type StoredItemName,
   useStorageStore,
 } from '@/stores/storage.store';
+import { useToastStore } from '@/stores/toast.store';
 
 import { completeFirstLaunch } from './first-launch';
 import { clearMissingDefaultLocation } from './settings';
 import { type ConnectionOptions, connectStore } from './store-connection';
-import { showToast } from './toast';
+import { hideToast, showToast } from './toast';
 
 /** A read that takes longer is applied when it arrives. */
 export const STARTUP_TIMEOUT_MS = 3 * SECOND_MS;
 
 const FAULT_MESSAGES: Record<StorageFault, string> = {
-  readFailed:
-    'Couldn’t open your saved data. Nothing was erased, but changes can’t be saved yet.',
-  writeFailed:
-    'Couldn’t save to this phone. Free up some space, or changes will be lost when the app closes.',
+  readFailed: 'Couldn’t open your saved data, so changes can’t be saved yet.',
+  writeFailed: 'Couldn’t save your changes. Check this phone’s free space.',
   newerFormat:
     'Your data is from a newer Moonvane. Update the app to save changes.',
+};
+
+const hideResolvedFaultToast = (): void => {
+  const message = useToastStore.getState().toast?.message ?? '';
+  const hasFault = Object.values(useStorageStore.getState().faults).some(
+    Boolean,
+  );
+  if (!hasFault && Object.values(FAULT_MESSAGES).includes(message)) hideToast();
 };
 
 const reportResult = (
@@ -42,7 +49,10 @@ const reportResult = (
   useStorageStore.setState(({ faults }) => ({
     faults: { ...faults, [itemName]: fault },
   }));
-  if (!fault) return;
+  if (!fault) {
+    hideResolvedFaultToast();
+    return;
+  }
   const retry = { label: 'Retry', onPress: () => void synchronizeStorage() };
   showToast({
     message: FAULT_MESSAGES[fault],
@@ -53,8 +63,7 @@ const reportResult = (
 
 const reportInvalidData = (): void =>
   showToast({
-    message:
-      'Some saved data was damaged and has been set aside. Check your places and settings.',
+    message: 'Some saved data was damaged. Check your places and settings.',
     isError: true,
   });
 

@@ -1,7 +1,13 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/theme';
+
+/** The frame shows the focus. */
+const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
+/** Android would paint this color opaquely behind the text. Its theme already has the accent. */
+const SELECTION_COLOR = Platform.OS === 'ios' ? colors.accent : undefined;
 
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -26,9 +32,10 @@ export const Input = ({
     >
       {leading}
       <TextInput
-        className="min-h-[52px] min-w-0 flex-1 px-4 font-inter text-[16px] text-primary outline-none"
+        className="min-h-[52px] min-w-0 flex-1 px-4 font-inter text-[16px] text-primary"
+        style={NO_OUTLINE}
         placeholderTextColor={colors.placeholder}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={1.6}
         autoComplete="off"

@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { AppText } from './AppText';
 
@@ -22,20 +26,27 @@ export const OptionList = <Item,>({
   query,
   noMatchMessage,
   ...listProps
-}: OptionListProps<Item>): ReactElement => (
-  <FlashList
-    key={query}
-    role="radiogroup"
-    keyboardShouldPersistTaps="handled"
-    indicatorStyle="white"
-    maintainVisibleContentPosition={{ disabled: true }}
-    ListEmptyComponent={
-      query === '' ? null : (
-        <AppText color="secondary" className="px-8 py-10 text-center">
-          {noMatchMessage}
-        </AppText>
-      )
-    }
-    {...listProps}
-  />
-);
+}: OptionListProps<Item>): ReactElement => {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      role="radiogroup"
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        query === '' ? null : (
+          <AppText color="secondary" className="px-8 py-10 text-center">
+            {noMatchMessage}
+          </AppText>
+        )
+      }
+      {...listProps}
+    />
+  );
+};

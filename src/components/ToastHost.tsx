@@ -61,9 +61,9 @@ export const ToastHost = (): ReactElement | null => {
     >
       <View
         testID="toast"
-        className="min-h-[52px] flex-row items-center rounded-card border border-white/10 bg-border pl-4 pr-1"
+        className={`min-h-[52px] flex-row items-center rounded-card border bg-border pl-4 pr-1 ${isError ? 'border-error/60' : 'border-white/10'}`}
       >
-        {isError && (
+        {isError && !action && (
           <View className="mr-3">
             <Icon name="alert-circle-outline" color="error" />
           </View>

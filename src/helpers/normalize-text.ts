@@ -10,7 +10,7 @@ export const cleanText = (text: string): string =>
 
 /** Equal for texts that differ only in case or Unicode normalization form. */
 export const foldCase = (text: string): string =>
-  // The upper-case step maps "ß" to "ss" and a final sigma to a medial one.
+  // Two case conversions equate "ß", "ẞ" and "ss", and both forms of sigma.
   cleanText(text).normalize('NFKC').toLowerCase().toUpperCase().normalize();
 
 /** Like foldCase, and also ignores diacritics and the style of dashes and apostrophes. */

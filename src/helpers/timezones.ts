@@ -36,7 +36,11 @@ const UTC_OPTION: TimezoneOption = {
 const createOption = (zone: RawTimeZone): TimezoneOption => {
   const title = formatTimezoneName(zone.name);
   const searchTitle = foldForSearch(title);
-  const offsetLabel = formatUtcOffset(zone.rawOffsetInMinutes);
+  // A bare "UTC" beside London would suggest that it has no summer time.
+  const offsetLabel =
+    zone.rawOffsetInMinutes === 0
+      ? 'UTC+0'
+      : formatUtcOffset(zone.rawOffsetInMinutes);
   const otherCities = zone.mainCities.filter(
     (city) => city && !foldForSearch(city).startsWith(searchTitle),
   );
@@ -44,7 +48,9 @@ const createOption = (zone: RawTimeZone): TimezoneOption => {
     timezone: zone.name,
     aliases: zone.group,
     title,
-    description: [zone.countryName, ...otherCities].join(', '),
+    description: [zone.countryName, otherCities.join(', ')]
+      .filter(Boolean)
+      .join(' · '),
     offsetLabel,
     searchTitle,
     searchText: foldForSearch(

@@ -21,8 +21,8 @@ export const LocationPicker = (): ReactElement => {
 
   return (
     <LocationSheet
-      title="Show the sky from"
-      hint="Your default place and widgets stay as they are."
+      title="Choose a place"
+      hint="Your default and widgets don’t change."
       header={
         <OptionRow
           icon={icon}

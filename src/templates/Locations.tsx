@@ -13,11 +13,12 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SettingsButton } from '@/components/SettingsButton';
 import { TAB_BAR_HEIGHT } from '@/components/TabBar';
 import { useStarredLocationId } from '@/hooks/use-default-location';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useToastClearance } from '@/hooks/use-toast-clearance';
 import { useLocationsStore } from '@/stores/locations.store';
 import { useStorageStore } from '@/stores/storage.store';
 
-/** The floating button's height and its margin above the tab bar. */
+/** The Add button's height and its margin above the tab bar. */
 const ADD_BUTTON_CLEARANCE = 52 + 16;
 
 export const Locations = (): ReactElement => {
@@ -26,7 +27,9 @@ export const Locations = (): ReactElement => {
   const fault = useStorageStore((state) => state.faults.locations);
   // With a fault, an empty list does not mean that nothing is stored.
   const isEmpty = savedLocations.length === 0 && !fault;
-  useToastClearance(TAB_BAR_HEIGHT + (isEmpty ? 0 : ADD_BUTTON_CLEARANCE));
+  // On a short phone, a button inside the empty state could be out of view or under the toast.
+  const isAddPinned = useIsCompact() || !isEmpty;
+  useToastClearance(TAB_BAR_HEIGHT + (isAddPinned ? ADD_BUTTON_CLEARANCE : 0));
 
   const header = (
     <View className="px-gutter pt-1">
@@ -53,18 +56,21 @@ export const Locations = (): ReactElement => {
         <SettingsButton />
       </View>
       {isEmpty ? (
-        <ScrollView
-          contentContainerClassName="grow"
-          alwaysBounceVertical={false}
-        >
-          {header}
-          <EmptyState
-            title="No saved places yet."
-            message="Add home or a campsite to see the moon and sun there, with or without a signal."
+        <>
+          <ScrollView
+            contentContainerClassName="grow"
+            alwaysBounceVertical={false}
           >
-            {addButton}
-          </EmptyState>
-        </ScrollView>
+            {header}
+            <EmptyState
+              title="No saved places yet."
+              message="Add home or a campsite to see the moon and sun there, even offline."
+            >
+              {!isAddPinned && addButton}
+            </EmptyState>
+          </ScrollView>
+          {isAddPinned && <View className="px-gutter pb-4">{addButton}</View>}
+        </>
       ) : (
         <>
           <LocationList

@@ -32,6 +32,8 @@ const HEMISPHERES = {
   ],
 };
 
+const PAIR_HINT = 'Paste a pair into either field to fill both.';
+
 const PLACEHOLDERS = { latitude: 'e.g. 51.48', longitude: 'e.g. 13.23' };
 
 /** True when next is previous with one character inserted or deleted, at any index. */
@@ -62,7 +64,11 @@ export const CoordinateField = ({
       control={form.control}
       name={axis}
       render={({ field, fieldState: { error, invalid } }) => (
-        <Field label={label} error={error?.message}>
+        <Field
+          label={label}
+          error={error?.message}
+          hint={isLast ? PAIR_HINT : undefined}
+        >
           <Input
             ref={field.ref}
             aria-label={label}
@@ -96,7 +102,7 @@ export const CoordinateField = ({
                       changeHemisphere(field.value, isNegative, axis),
                     )
                   }
-                  width={92}
+                  minWidth={92}
                 />
               </View>
             }

@@ -6,11 +6,18 @@ import { AppText } from '@/components/AppText';
 interface FieldProps {
   label?: string;
   error?: string;
+  /** Shown in place of the error while there is none. */
+  hint?: string;
   children: ReactNode;
 }
 
 /** A control with its label above and its error beneath. The control carries its own accessible name. */
-export const Field = ({ label, error, children }: FieldProps): ReactElement => {
+export const Field = ({
+  label,
+  error,
+  hint,
+  children,
+}: FieldProps): ReactElement => {
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
@@ -18,14 +25,19 @@ export const Field = ({ label, error, children }: FieldProps): ReactElement => {
   return (
     <View className="gap-1.5">
       {label && (
-        <AppText variant="label" className="px-1" aria-hidden>
+        <AppText variant="label" className="px-1">
           {label}
         </AppText>
       )}
       {children}
-      {error && (
-        <AppText variant="caption" color="error" className="px-1">
-          {error}
+      {(error ?? hint) && (
+        <AppText
+          variant="caption"
+          color={error ? 'error' : 'secondary'}
+          className="px-1"
+        >
+          {' '}
+          {error ?? hint}
         </AppText>
       )}
     </View>

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { MessageScreen } from '@/components/MessageScreen';
 
 interface FormUnavailableProps {
   title: string;
@@ -15,12 +14,10 @@ export const FormUnavailable = ({
   title,
   message,
 }: FormUnavailableProps): ReactElement => (
-  <Screen hasBottomInset>
-    <EmptyState title={title} message={message}>
-      <Button
-        label="See your places"
-        onPress={() => router.dismissTo('/locations')}
-      />
-    </EmptyState>
-  </Screen>
+  <MessageScreen title={title} message={message}>
+    <Button
+      label="See your places"
+      onPress={() => router.dismissTo('/locations')}
+    />
+  </MessageScreen>
 );

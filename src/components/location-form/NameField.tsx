@@ -20,7 +20,7 @@ export const NameField = ({ form }: NameFieldProps): ReactElement => (
           ref={field.ref}
           aria-label="Name"
           accessibilityHint={error?.message}
-          placeholder="Home, campsite, viewpoint…"
+          placeholder="e.g. Home"
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { formatTimezoneName, formatUtcOffset } from '@/helpers/format-timezone';
+import { formatClockTime } from '@/helpers/format-time';
+import { formatTimezoneName } from '@/helpers/format-timezone';
 import { readCoordinates } from '@/helpers/location-form';
-import { HOUR_MS, toLocalDateTime } from '@/helpers/time';
+import { MINUTE_MS } from '@/helpers/time';
 import type { LocationFormApi } from '@/hooks/use-location-form';
 import { useNow } from '@/hooks/use-now';
 import { useSupportedTimezone } from '@/hooks/use-supported-timezone';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { useTimezoneSuggestion } from '@/hooks/use-timezone-suggestion';
 import { useDeviceStore } from '@/stores/device.store';
 
@@ -27,7 +29,7 @@ export const TimezoneField = ({
   onOpenList,
   onChange,
 }: TimezoneFieldProps): ReactElement => {
-  const nowMs = useNow(HOUR_MS);
+  const nowMs = useNow(MINUTE_MS);
   const deviceTimezone = useDeviceStore((state) => state.timezone);
   const [latitude, longitude, formTimezone] = useWatch({
     control: form.control,
@@ -40,13 +42,9 @@ export const TimezoneField = ({
   );
 
   const name = formatTimezoneName(timezone);
-  const offset = formatUtcOffset(toLocalDateTime(nowMs, timezone).offset);
-  const note = [
-    offset !== name && offset,
-    timezone === deviceTimezone && 'this phone',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const localTime = formatClockTime(nowMs, useTimeFormat(timezone));
+  const note =
+    timezone === deviceTimezone ? `${localTime} · this phone` : localTime;
 
   return (
     <Field label="Time zone">

@@ -60,7 +60,7 @@ export const TimezoneSheet = ({
     <Sheet title="Time zone" onClose={onClose} isFullHeight>
       <SearchInput
         label="Search time zones"
-        placeholder="City, country or UTC+1"
+        placeholder="City or country"
         query={query}
         onChange={setQuery}
       />
@@ -77,7 +77,7 @@ export const TimezoneSheet = ({
                 color="secondary"
                 className="px-gutter pb-2"
               >
-                Summer time is added automatically.
+                Summer time is added to these offsets.
               </AppText>
             ) : null
           }

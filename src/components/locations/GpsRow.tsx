@@ -5,6 +5,7 @@ import { starGps } from '@/actions/locations';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { GPS_ROW_TITLE, useGpsStatus } from '@/hooks/use-gps-status';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { LocationCard } from './LocationCard';
 import { LocationSummary } from './LocationSummary';
@@ -15,6 +16,7 @@ interface GpsRowProps {
 
 export const GpsRow = ({ isStarred }: GpsRowProps): ReactElement => {
   const { icon, description, action } = useGpsStatus();
+  const isNarrow = useIsNarrow();
   return (
     <LocationCard
       name="GPS"
@@ -24,7 +26,7 @@ export const GpsRow = ({ isStarred }: GpsRowProps): ReactElement => {
         action && (
           <Touchable
             onPress={action.onPress}
-            className="mx-3.5 min-h-touch justify-center border-t border-border pl-14"
+            className={`mx-4 min-h-touch justify-center border-t border-border ${isNarrow ? 'pl-0' : 'pl-14'}`}
           >
             <AppText variant="label" color="accent">
               {action.label}

@@ -1,13 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
 import { MINUTE_MS } from '@/helpers/time';
+import { useIsCollapsed } from '@/hooks/use-is-collapsed';
+import { useListScroll } from '@/hooks/use-list-scroll';
 import { useNow } from '@/hooks/use-now';
 import type { SavedLocation } from '@/types/location';
 
@@ -28,7 +25,6 @@ export const LocationList = ({
   bottomPadding,
 }: LocationListProps): ReactElement => {
   const nowMs = useNow(MINUTE_MS);
-  const listRef = useRef<FlashListRef<SavedLocation>>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
 
   const handleSwipeChange = useCallback((id: string, isSwiped: boolean) => {
@@ -38,36 +34,33 @@ export const LocationList = ({
     });
   }, []);
 
-  // A new location is appended, which can be below the visible rows.
-  const lastId = locations.at(-1)?.id;
-  const previousRef = useRef({ lastId, count: locations.length });
-  useEffect(() => {
-    const previous = previousRef.current;
-    previousRef.current = { lastId, count: locations.length };
-    if (lastId !== previous.lastId && locations.length > previous.count) {
-      listRef.current?.scrollToEnd();
-    }
-  }, [lastId, locations.length]);
+  // In a collapsed screen FlashList measures each row as 0 high and mounts all of them, so it is unmounted there.
+  const [isCollapsed, containerRef] = useIsCollapsed();
+  const scrollProps = useListScroll(locations);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={locations}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <SavedLocationRow
-          location={item}
-          nowMs={nowMs}
-          isStarred={item.id === starredId}
-          isSwiped={item.id === swipedId}
-          onSwipeChange={handleSwipeChange}
+    <View ref={containerRef} className="flex-1">
+      {!isCollapsed && (
+        <FlashList
+          {...scrollProps}
+          data={locations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <SavedLocationRow
+              location={item}
+              nowMs={nowMs}
+              isStarred={item.id === starredId}
+              isSwiped={item.id === swipedId}
+              onSwipeChange={handleSwipeChange}
+            />
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={{ paddingBottom: bottomPadding }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onScrollBeginDrag={() => setSwipedId(null)}
+          indicatorStyle="white"
         />
       )}
-      ListHeaderComponent={header}
-      contentContainerStyle={{ paddingBottom: bottomPadding }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onScrollBeginDrag={() => setSwipedId(null)}
-      indicatorStyle="white"
-    />
+    </View>
   );
 };

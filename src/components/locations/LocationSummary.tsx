@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 interface LocationSummaryProps {
   icon: IconName;
@@ -17,14 +18,19 @@ export const LocationSummary = ({
   isHighlighted,
   title,
   details,
-}: LocationSummaryProps): ReactElement => (
-  <View className="flex-row items-center gap-3 py-3.5 pl-3.5">
-    <IconBadge name={icon} color={isHighlighted ? 'accent' : 'secondary'} />
-    <View className="flex-1">
-      <AppText variant="heading">{title}</AppText>
-      <AppText variant="caption" color="secondary">
-        {details.join('\n')}
-      </AppText>
+}: LocationSummaryProps): ReactElement => {
+  const isNarrow = useIsNarrow();
+  return (
+    <View className="flex-row items-center gap-3 py-3.5 pl-4">
+      {!isNarrow && (
+        <IconBadge name={icon} color={isHighlighted ? 'accent' : 'secondary'} />
+      )}
+      <View className="flex-1">
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="caption" color="secondary">
+          {details.join('\n')}
+        </AppText>
+      </View>
     </View>
-  </View>
-);
+  );
+};

@@ -1,7 +1,7 @@
 import {
   type ReactElement,
   type ReactNode,
-  useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -36,7 +36,7 @@ export const SwipeToDelete = ({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openedKey, setOpenedKey] = useState<string | null>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isOpen || openedKey === null) return;
     if (openedKey === itemKey) swipeableRef.current?.close();
     else swipeableRef.current?.reset();

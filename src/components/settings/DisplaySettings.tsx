@@ -8,7 +8,7 @@ import type { DistanceUnit } from '@/types/settings';
 
 import { SettingRow } from './SettingRow';
 
-const CONTROL_WIDTH = 156;
+const CONTROL_WIDTH = 148;
 
 const CLOCKS = [
   { value: false, label: '12-hour' },
@@ -31,7 +31,7 @@ export const DisplaySettings = (): ReactElement => {
           segments={CLOCKS}
           value={clock24h}
           onChange={setClock24h}
-          width={CONTROL_WIDTH}
+          minWidth={CONTROL_WIDTH}
         />
       </SettingRow>
       <SettingRow label="Distance">
@@ -40,7 +40,7 @@ export const DisplaySettings = (): ReactElement => {
           segments={UNITS}
           value={distanceUnit}
           onChange={setDistanceUnit}
-          width={CONTROL_WIDTH}
+          minWidth={CONTROL_WIDTH}
         />
       </SettingRow>
     </RowCard>

@@ -47,7 +47,8 @@ export const LocationSettings = (): ReactElement => {
             value === 'gps' ? selectGpsSource() : selectSavedSource()
           }
           isEnabled={hasLocations}
-          width={196}
+          minWidth={196}
+          canGrow
         />
       </SettingRow>
       {hasLocations ? (
@@ -65,10 +66,7 @@ export const LocationSettings = (): ReactElement => {
           </View>
         </Touchable>
       ) : (
-        <SettingRow
-          label="Default place"
-          hint="Save a place to use it instead of GPS."
-        >
+        <SettingRow label="Default place" hint="Nothing saved yet">
           <TextButton label="Add a place" onPress={openForm} />
         </SettingRow>
       )}

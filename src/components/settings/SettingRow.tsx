@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 interface SettingRowProps {
   label: string;
   hint?: string;
-  /** The control. It moves beneath the label when both do not fit on one line. */
+  /** The control. Without a hint, it moves beneath the label when both do not fit on one line. */
   children: ReactNode;
 }
 
@@ -15,15 +15,15 @@ export const SettingRow = ({
   hint,
   children,
 }: SettingRowProps): ReactElement => (
-  <View className="py-2">
-    <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+  <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2">
+    <View className={hint ? 'flex-1 py-1.5' : 'py-1.5'}>
       <AppText>{label}</AppText>
-      {children}
+      {hint && (
+        <AppText variant="caption" color="secondary">
+          {hint}
+        </AppText>
+      )}
     </View>
-    {hint && (
-      <AppText variant="caption" color="secondary" className="pb-1.5">
-        {hint}
-      </AppText>
-    )}
+    {children}
   </View>
 );

@@ -20,7 +20,7 @@ export const WidgetPermissionRow = (): ReactElement => {
 
   if (!hasForegroundAccess) {
     return (
-      <SettingRow label={LABEL} hint="Location is off, so GPS can’t be used.">
+      <SettingRow label={LABEL} hint="Location access is off">
         <TextButton
           label="Turn on"
           accessibleName="Turn on location"
@@ -42,10 +42,7 @@ export const WidgetPermissionRow = (): ReactElement => {
   }
 
   return (
-    <SettingRow
-      label={LABEL}
-      hint="Set location access to “Always” to keep widgets right as you travel."
-    >
+    <SettingRow label={LABEL} hint="Needs location access “Always”">
       <TextButton
         label="Allow"
         accessibleName="Allow widgets to follow you"
