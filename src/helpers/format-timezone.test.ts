@@ -1,6 +1,6 @@
 import { formatTimezoneName, formatUtcOffset } from './format-timezone';
 
-describe(formatTimezoneName, () => {
+describe('formatTimezoneName', () => {
   it.each([
     ['America/New_York', 'New York'],
     ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
@@ -13,7 +13,7 @@ describe(formatTimezoneName, () => {
   });
 });
 
-describe(formatUtcOffset, () => {
+describe('formatUtcOffset', () => {
   it.each([
     [0, 'UTC'],
     [330, 'UTC+5:30'],
