@@ -122,6 +122,7 @@ export const MoonDisc = ({
   hasGlow = false,
 }: MoonDiscProps): ReactElement => (
   <View
+    testID="moon-disc"
     className="pointer-events-none"
     style={{
       width: size,

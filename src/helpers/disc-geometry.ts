@@ -12,6 +12,9 @@ export const EARTHSHINE_OPACITY = 0.15;
 /** The width of the soft terminator, as an angle on the moon's surface. */
 const TERMINATOR_WIDTH_RAD = 32 * RAD_PER_DEG;
 
+/** The eye puts the edge of a gradient nearer its dark end, so at one half a quarter moon looks gibbous. */
+const TERMINATOR_BRIGHTNESS = 0.3;
+
 /** One hour of the moon's orbit, which moves the terminator by under 1% of the radius. */
 const PHASE_ANGLE_STEP_RAD = 0.5 * RAD_PER_DEG;
 
@@ -53,7 +56,7 @@ const getGradientPosition = (brightness: number): number =>
 
 /**
  * Returns lit regions, largest first, whose stacked opacity rises in equal steps from
- * 0 to 1 and is one half at the terminator. This softens it without an SVG filter.
+ * 0 to 1 across the terminator. This softens it without an SVG filter.
  */
 export const buildMaskLayers = (
   illuminationPct: number,
@@ -68,7 +71,8 @@ export const buildMaskLayers = (
   );
   return Array.from({ length: layerCount }, (_, index) => {
     const position = getGradientPosition((index + 0.5) / layerCount);
-    const offsetRad = widthRad * (position - getGradientPosition(0.5));
+    const offsetRad =
+      widthRad * (position - getGradientPosition(TERMINATOR_BRIGHTNESS));
     return {
       terminatorRatio: Math.cos(phaseAngleRad + offsetRad),
       opacity: 1 / (layerCount - index),

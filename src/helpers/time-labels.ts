@@ -9,9 +9,17 @@ import {
 import { formatTimezoneName, formatUtcOffset } from './format-timezone';
 import { toLocalDateTime } from './time';
 
-const INNER_HOURS = [6, 12, 18];
-const HOUR_TEXTS_24H = ['00', '06', '12', '18', '24'];
-const HOUR_TEXTS_12H = ['12 AM', '6 AM', '12 PM', '6 PM', '12 AM'];
+const HOURS_24H = [0, 6, 12, 18, 24].map((hour) => ({
+  hour,
+  text: String(hour).padStart(2, '0'),
+}));
+
+/** "12 AM" at both ends would touch its neighbours on a narrow phone. */
+const HOURS_12H = [
+  { hour: 6, text: '6 AM' },
+  { hour: 12, text: '12 PM' },
+  { hour: 18, text: '6 PM' },
+];
 
 export interface HourLabel {
   /** From 0 to 1 over the day. */
@@ -35,13 +43,9 @@ export const buildHourLabels = (
   format: TimeFormat,
 ): HourLabel[] => {
   const dayStart = toLocalDateTime(day.startMs, format.timezone);
-  const innerFractions = INNER_HOURS.map((hour) =>
-    getDayFraction(day, dayStart.set({ hour }).toMillis()),
-  );
-  const texts = format.clock24h ? HOUR_TEXTS_24H : HOUR_TEXTS_12H;
-  return [0, ...innerFractions, 1].map((x, index) => ({
-    x,
-    text: texts[index]!,
+  return (format.clock24h ? HOURS_24H : HOURS_12H).map(({ hour, text }) => ({
+    x: getDayFraction(day, dayStart.set({ hour }).toMillis()),
+    text,
   }));
 };
 

@@ -57,7 +57,7 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
         <View className="z-10">
           <LocationHeader location={location} />
         </View>
-        <View className="gap-3.5 pb-1.5 pt-1">
+        <View className="gap-3.5 pb-1 pt-1">
           <View className="items-center">
             <MoonDisc
               size={isCompact ? 150 : 204}
@@ -67,6 +67,7 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
           </View>
           <Headline title={phaseName} subtitle={summary} />
         </View>
+        {/* ScrollView replaces the style of a sticky child, so the classes are on an inner view. */}
         <View>
           <View className="bg-background px-gutter py-2.5">
             <TimeStepper time={time} />

@@ -38,6 +38,7 @@ const EventColumn = ({
         variant="overline"
         color="secondary"
         maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={columnCount > 2 && { letterSpacing: 0 }}
       >
         {EVENT_LABELS[kind]}
       </AppText>

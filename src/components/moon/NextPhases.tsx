@@ -12,9 +12,9 @@ import { MAX_DENSE_FONT_SCALE } from '@/theme';
 const DISC_SIZE = 44;
 
 const PHASE_LABELS = {
-  new: 'New moon',
+  new: 'New',
   firstQuarter: 'First quarter',
-  full: 'Full moon',
+  full: 'Full',
   lastQuarter: 'Last quarter',
 };
 
@@ -42,9 +42,10 @@ export const NextPhases = ({
       Next phases
     </AppText>
     <View className="flex-row px-1.5">
-      {phases.map(({ phase, timeMs, date }) => (
+      {phases.map(({ phase, timeMs, date }, index) => (
         <Touchable
-          key={phase}
+          // A pressed phase leaves the list; an index key keeps the focus in its slot.
+          key={index}
           aria-label={`${PHASE_LABELS[phase]}, ${date}`}
           accessibilityHint="Preview this phase"
           disabled={timeMs > maximumMs}

@@ -5,8 +5,10 @@ import type { MoonPosition } from '@/astronomy';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { FittedText } from '@/components/sky/FittedText';
 import {
   formatAzimuth,
+  formatCompassPoint,
   formatCompassPointName,
   formatDegrees,
 } from '@/helpers/format-angle';
@@ -24,7 +26,7 @@ const Tile = ({ icon, label, value, caption }: TileProps): ReactElement => (
   <Card
     accessible
     aria-label={`${label}: ${value}, ${caption}`}
-    className="flex-1 gap-0.5 py-3.5 pl-4 pr-0.5"
+    className="flex-1 gap-0.5 pb-3 pl-4 pr-1 pt-3.5"
   >
     <View className="mb-0.5 flex-row items-center gap-1.5">
       <Icon name={icon} size={15} />
@@ -37,21 +39,23 @@ const Tile = ({ icon, label, value, caption }: TileProps): ReactElement => (
       </AppText>
     </View>
     <AppText variant="value">{value}</AppText>
-    <AppText
+    <FittedText
       variant="caption"
       color="secondary"
-      numberOfLines={1}
-      adjustsFontSizeToFit
       // Inter's tabular figures also widen the hyphen.
       style={{ fontVariant: ['proportional-nums'] }}
     >
       {caption}
-    </AppText>
+    </FittedText>
   </Card>
 );
 
-const capitalizeText = (text: string): string =>
-  text.charAt(0).toUpperCase() + text.slice(1);
+/** "Southeast". A compact tile abbreviates the hyphenated names. */
+const formatDirection = (azimuthDeg: number, isCompact: boolean): string => {
+  const name = formatCompassPointName(azimuthDeg);
+  if (isCompact && name.includes('-')) return formatCompassPoint(azimuthDeg);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+};
 
 interface PositionTilesProps {
   position: MoonPosition;
@@ -62,7 +66,8 @@ export const PositionTiles = ({
   position,
   isUp,
 }: PositionTilesProps): ReactElement => {
-  const horizonText = useIsCompact() ? 'horizon' : 'the horizon';
+  const isCompact = useIsCompact();
+  const horizonText = isCompact ? 'horizon' : 'the horizon';
   return (
     <View className="flex-row gap-2.5">
       <Tile
@@ -75,7 +80,7 @@ export const PositionTiles = ({
         icon="compass-outline"
         label="Azimuth"
         value={formatAzimuth(position.azimuthDeg, 1)}
-        caption={capitalizeText(formatCompassPointName(position.azimuthDeg))}
+        caption={formatDirection(position.azimuthDeg, isCompact)}
       />
     </View>
   );

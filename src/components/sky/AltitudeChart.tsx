@@ -23,17 +23,23 @@ const BODIES = {
   sun: { label: 'Sun altitude chart', color: 'sun', coreColor: 'sun-core' },
 } as const;
 
+type CelestialBody = keyof typeof BODIES;
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A touch that moves this far horizontally first is a drag; vertically first, a scroll. */
 const DRAG_THRESHOLD = 8;
 
-const createDragGesture = (day: Interval, width: number | undefined) => {
+const createDragGesture = (
+  body: CelestialBody,
+  day: Interval,
+  width: number | undefined,
+) => {
   const previewTimeAt = ({ x }: { x: number }): void => {
     if (width) setPreviewTime(getTimeAtFraction(day, x / width));
   };
   return Gesture.Pan()
-    .withTestId('altitude-chart-drag')
+    .withTestId(`${body}-chart-drag`)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .runOnJS(true)
@@ -42,7 +48,7 @@ const createDragGesture = (day: Interval, width: number | undefined) => {
 };
 
 interface AltitudeChartProps {
-  body: keyof typeof BODIES;
+  body: CelestialBody;
   curve: AltitudeCurve;
   time: DisplayedTime;
   /** Of the plot, without the hour labels. */
@@ -64,7 +70,10 @@ export const AltitudeChart = ({
 }: AltitudeChartProps): ReactElement => {
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width;
-  const gesture = useMemo(() => createDragGesture(day, width), [day, width]);
+  const gesture = useMemo(
+    () => createDragGesture(body, day, width),
+    [body, day, width],
+  );
   const { label, color, coreColor } = BODIES[body];
   const marker = getCurvePoint(curve, timeMs);
 

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import { AppText, type TextVariant } from '@/components/AppText';
 import { type ColorName, MAX_DENSE_FONT_SCALE } from '@/theme';
+
+/** It sets no line height, which Android would apply to the whole line. */
+const DAY_PERIOD_STYLE = { fontSize: 12 };
 
 interface ClockTextProps {
   /** "17:40" or "5:40 PM". */
   time: string;
   variant: TextVariant;
   color: ColorName;
+  maxFontScale?: number;
 }
 
 /** A clock time whose AM or PM is set smaller. */
@@ -15,6 +20,7 @@ export const ClockText = ({
   time,
   variant,
   color,
+  maxFontScale = MAX_DENSE_FONT_SCALE,
 }: ClockTextProps): ReactElement => {
   const [digits, dayPeriod] = time.split(' ');
   return (
@@ -22,18 +28,10 @@ export const ClockText = ({
       variant={variant}
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
     >
       {digits}
-      {dayPeriod && (
-        <AppText
-          variant="chip"
-          color={color}
-          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-        >
-          {` ${dayPeriod}`}
-        </AppText>
-      )}
+      {dayPeriod && <Text style={DAY_PERIOD_STYLE}>{` ${dayPeriod}`}</Text>}
     </AppText>
   );
 };

@@ -52,7 +52,10 @@ export const CurveDrawing = memo(function CurveDrawing({
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          <Path d={paths.areaPath} fill={`url(#${gradientId})`} />
+          {/* An empty path has no bounding box for the gradient. */}
+          {paths.areaPath !== '' && (
+            <Path d={paths.areaPath} fill={`url(#${gradientId})`} />
+          )}
           <Line
             x2={width}
             y1={paths.horizonY}

@@ -1,37 +1,45 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { useIsCompact } from '@/hooks/use-is-compact';
+
+import { FittedText } from './FittedText';
+
+/** A countdown's units are set smaller than its digits. */
+const UNIT_PATTERN = /( h | m$| min$)/;
 
 interface HeadlineProps {
   title: string;
   subtitle: string;
 }
 
-/** Each text shrinks to one line, because a wrap would move the chart during a drag. */
 export const Headline = ({ title, subtitle }: HeadlineProps): ReactElement => {
   const isCompact = useIsCompact();
+  const unitStyle = { fontSize: isCompact ? 16 : 21, letterSpacing: 0 };
   return (
-    <View className="gap-0.5 px-2">
-      <AppText
+    <View className="px-1">
+      <FittedText
         variant={isCompact ? 'value' : 'title'}
         role="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
         className="text-center"
       >
-        {title}
-      </AppText>
-      <AppText
+        {title.split(UNIT_PATTERN).map((part, index) =>
+          UNIT_PATTERN.test(part) ? (
+            <Text key={index} style={unitStyle}>
+              {part}
+            </Text>
+          ) : (
+            part
+          ),
+        )}
+      </FittedText>
+      <FittedText
         variant={isCompact ? 'caption' : 'body'}
         color="secondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
         className="text-center"
       >
         {subtitle}
-      </AppText>
+      </FittedText>
     </View>
   );
 };

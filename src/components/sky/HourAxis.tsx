@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { TimeFormat } from '@/helpers/format-time';
@@ -7,6 +7,19 @@ import { buildHourLabels } from '@/helpers/time-labels';
 import type { Interval } from '@/types/time';
 
 const MAX_FONT_SCALE = 1.15;
+const LABEL_WIDTH = 64;
+
+/** A label centers on its hour, except at the ends, where it stays inside the chart. */
+const getLabelStyle = (x: number): ViewStyle => {
+  if (x === 0) return { left: 0 };
+  if (x === 1) return { right: 0 };
+  return {
+    left: `${x * 100}%`,
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+    alignItems: 'center',
+  };
+};
 
 interface HourAxisProps {
   day: Interval;
@@ -18,26 +31,18 @@ export const HourAxis = memo(function HourAxis({
   format,
 }: HourAxisProps): ReactElement {
   return (
-    <View className="flex-row justify-between">
-      {buildHourLabels(day, format).map(({ x, text }) => {
-        // The first and last labels align with the edges, and the others center on their hour.
-        const isAtEdge = x === 0 || x === 1;
-        return (
-          <View
-            key={x}
-            className={isAtEdge ? '' : 'absolute -ml-8 w-16 items-center'}
-            style={isAtEdge ? undefined : { left: `${x * 100}%` }}
+    <View className="h-[18px]">
+      {buildHourLabels(day, format).map(({ x, text }) => (
+        <View key={text} className="absolute" style={getLabelStyle(x)}>
+          <AppText
+            variant="chip"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            <AppText
-              variant="chip"
-              color="secondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {text}
-            </AppText>
-          </View>
-        );
-      })}
+            {text}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 });

@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { type ColorName, MAX_DENSE_FONT_SCALE } from '@/theme';
+import type { ColorName } from '@/theme';
+
+/** The largest at which "10:48 PM" fits its field on a phone 320 points wide. */
+export const MAX_STEPPER_FONT_SCALE = 1.2;
 
 interface StepperFieldProps {
   label: string;
@@ -32,7 +35,7 @@ export const StepperField = ({
       variant="chip"
       color={captionColor}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_STEPPER_FONT_SCALE}
     >
       {caption}
     </AppText>

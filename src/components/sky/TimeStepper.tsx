@@ -9,11 +9,10 @@ import { buildStepperLabels } from '@/helpers/time-labels';
 import type { DisplayedTime } from '@/hooks/use-displayed-time';
 import { useServices } from '@/hooks/use-services';
 import type { DateTimePickerProps } from '@/services/types';
-import { MAX_DENSE_FONT_SCALE } from '@/theme';
 
 import { ClockText } from './ClockText';
 import { StepperArrow } from './StepperArrow';
-import { StepperField } from './StepperField';
+import { MAX_STEPPER_FONT_SCALE, StepperField } from './StepperField';
 import { TimezoneNote } from './TimezoneNote';
 
 type PickerMode = DateTimePickerProps['mode'];
@@ -33,13 +32,13 @@ export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
 
   return (
     <View>
-      <View className="min-h-[52px] flex-row gap-2">
+      <View className="min-h-[52px] flex-row gap-1.5">
         <View
           className={`flex-1 flex-row rounded-full border ${isPreview ? 'border-accent/60 bg-accent/10' : 'border-surface bg-surface'}`}
         >
           <StepperArrow direction={-1} time={time} />
           {/* The text may extend into the arrows' padding on narrow phones. */}
-          <View className="-mx-3 flex-1 flex-row">
+          <View className="-mx-3.5 flex-1 flex-row">
             <StepperField
               label={`Date: ${labels.fullDate}`}
               hint="Choose a date to preview"
@@ -50,7 +49,7 @@ export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
               <AppText
                 variant="label"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_STEPPER_FONT_SCALE}
               >
                 {labels.date}
               </AppText>
@@ -63,7 +62,12 @@ export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
               captionColor={captionColor}
               onPress={() => setPickerMode('time')}
             >
-              <ClockText time={labels.time} variant="label" color="primary" />
+              <ClockText
+                time={labels.time}
+                variant="label"
+                color="primary"
+                maxFontScale={MAX_STEPPER_FONT_SCALE}
+              />
             </StepperField>
           </View>
           <StepperArrow direction={1} time={time} />
@@ -73,12 +77,12 @@ export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
           accessibilityHint="Return to the current time"
           disabled={!isPreview}
           onPress={() => setPreviewTime(null)}
-          className={`w-[18%] items-center justify-center rounded-full ${isPreview ? 'bg-accent' : 'bg-surface'}`}
+          className={`w-[17%] min-w-touch items-center justify-center rounded-full ${isPreview ? 'bg-accent' : 'bg-surface'}`}
         >
           <AppText
             variant="label"
             color={isPreview ? 'target-edge' : 'muted'}
-            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_STEPPER_FONT_SCALE}
           >
             Now
           </AppText>

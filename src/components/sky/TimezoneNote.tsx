@@ -21,13 +21,7 @@ export const TimezoneNote = ({
   return (
     <View className="mt-2 flex-row items-center justify-center gap-1.5">
       <Icon name="earth" size={14} />
-      <AppText
-        variant="caption"
-        color="secondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="shrink"
-      >
+      <AppText variant="caption" color="secondary" className="shrink">
         {formatTimezoneNote(timeMs, timezone)}
       </AppText>
     </View>

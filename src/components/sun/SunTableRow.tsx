@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { type ColorName, MAX_DENSE_FONT_SCALE } from '@/theme';
 
 interface SunTableRowProps {
@@ -16,7 +17,7 @@ interface SunTableRowProps {
   children: ReactNode;
 }
 
-/** The detail wraps under the label when they do not fit, within the same row height. */
+/** The detail is beside the label, or under it on a compact phone and wherever they do not fit. */
 export const SunTableRow = ({
   icon,
   color,
@@ -25,33 +26,38 @@ export const SunTableRow = ({
   isHighlighted = false,
   description,
   children,
-}: SunTableRowProps): ReactElement => (
-  <View
-    accessible
-    aria-label={`${label}: ${description}`}
-    className="min-h-[51px] flex-row items-center gap-2.5"
-  >
-    {isHighlighted && (
-      <View className="absolute -inset-x-2.5 inset-y-1.5 rounded-[14px] bg-white/[0.06]" />
-    )}
-    <Icon name={icon} size={21} color={color} />
-    <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
-      <AppText
-        color={isHighlighted ? color : 'primary'}
-        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+}: SunTableRowProps): ReactElement => {
+  const isCompact = useIsCompact();
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${description}`}
+      className={`flex-row items-center gap-2.5 py-2.5 ${isCompact ? 'min-h-[59px]' : 'min-h-[51px]'}`}
+    >
+      {isHighlighted && (
+        <View className="absolute -inset-x-2.5 inset-y-1.5 rounded-[14px] bg-white/[0.06]" />
+      )}
+      <Icon name={icon} size={21} color={color} />
+      <View
+        className={`flex-1 ${isCompact ? '' : 'flex-row flex-wrap items-baseline justify-between gap-x-2'}`}
       >
-        {label}
-      </AppText>
-      {detail && (
         <AppText
-          variant="caption"
-          color="secondary"
+          color={isHighlighted ? color : 'primary'}
           maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         >
-          {detail}
+          {label}
         </AppText>
-      )}
+        {detail && (
+          <AppText
+            variant="caption"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
