@@ -11,6 +11,8 @@ const createProject = (platform, testMatch) => ({
     '^@test/(.*)$': '<rootDir>/test/$1',
     // The compiled build lacks the worklet directives that Reanimated requires.
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$':
+      'react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
