@@ -43,9 +43,7 @@ export const OptionRow = ({
         <IconBadge name={icon} color={isSelected ? 'accent' : 'secondary'} />
       )}
       <View className="flex-1">
-        <AppText variant="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         <AppText
           variant="caption"
           color="secondary"

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,7 +13,6 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SettingsButton } from '@/components/SettingsButton';
 import { TAB_BAR_HEIGHT } from '@/components/TabBar';
 import { useStarredLocationId } from '@/hooks/use-default-location';
-import { useIsCompact } from '@/hooks/use-is-compact';
 import { useToastClearance } from '@/hooks/use-toast-clearance';
 import { useLocationsStore } from '@/stores/locations.store';
 import { useStorageStore } from '@/stores/storage.store';
@@ -21,14 +20,17 @@ import { useStorageStore } from '@/stores/storage.store';
 /** The Add button's height and its margin above the tab bar. */
 const ADD_BUTTON_CLEARANCE = 52 + 16;
 
+/** On a shorter screen, a button inside the empty state could be out of view or under the toast. */
+const MIN_INLINE_ADD_HEIGHT = 800;
+
 export const Locations = (): ReactElement => {
   const savedLocations = useLocationsStore((state) => state.savedLocations);
   const starredId = useStarredLocationId();
   const fault = useStorageStore((state) => state.faults.locations);
   // With a fault, an empty list does not mean that nothing is stored.
   const isEmpty = savedLocations.length === 0 && !fault;
-  // On a short phone, a button inside the empty state could be out of view or under the toast.
-  const isAddPinned = useIsCompact() || !isEmpty;
+  const { height, fontScale } = useWindowDimensions();
+  const isAddPinned = !isEmpty || height / fontScale < MIN_INLINE_ADD_HEIGHT;
   useToastClearance(TAB_BAR_HEIGHT + (isAddPinned ? ADD_BUTTON_CLEARANCE : 0));
 
   const header = (
@@ -69,7 +71,9 @@ export const Locations = (): ReactElement => {
               {!isAddPinned && addButton}
             </EmptyState>
           </ScrollView>
-          {isAddPinned && <View className="px-gutter pb-4">{addButton}</View>}
+          {isAddPinned && (
+            <View className="px-gutter pb-4 pt-2">{addButton}</View>
+          )}
         </>
       ) : (
         <>

@@ -36,7 +36,6 @@ export const Field = ({
           color={error ? 'error' : 'secondary'}
           className="px-1"
         >
-          {' '}
           {error ?? hint}
         </AppText>
       )}

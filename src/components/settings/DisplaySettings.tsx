@@ -8,7 +8,7 @@ import type { DistanceUnit } from '@/types/settings';
 
 import { SettingRow } from './SettingRow';
 
-const CONTROL_WIDTH = 148;
+const CONTROL_WIDTH = 156;
 
 const CLOCKS = [
   { value: false, label: '12-hour' },

@@ -42,7 +42,7 @@ export const WidgetPermissionRow = (): ReactElement => {
   }
 
   return (
-    <SettingRow label={LABEL} hint="Needs location access “Always”">
+    <SettingRow label={LABEL} hint="Needs “Always” access">
       <TextButton
         label="Allow"
         accessibleName="Allow widgets to follow you"
