@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { setPreviewTime } from '@/actions/view';
@@ -16,15 +16,18 @@ import { AltitudeChart } from '@/components/sky/AltitudeChart';
 import { Headline } from '@/components/sky/Headline';
 import { TimeStepper } from '@/components/sky/TimeStepper';
 import { formatDegrees } from '@/helpers/format-angle';
+import { clamp } from '@/helpers/math';
 import { buildMoonDayView, buildMoonView } from '@/helpers/moon-view';
 import { useActiveLocation } from '@/hooks/use-active-location';
 import { useDayView } from '@/hooks/use-day-view';
 import { useDisplayedTime } from '@/hooks/use-displayed-time';
-import { useIsCompact } from '@/hooks/use-is-compact';
 import type { ActiveLocation } from '@/types/location';
 
 /** The stepper stays in view, so every card below it shows which time it describes. */
 const STICKY_INDICES = [2];
+
+const getDiscSize = (windowHeight: number): number =>
+  clamp(Math.round(windowHeight * 0.242), 150, 240);
 
 interface MoonContentProps {
   location: ActiveLocation;
@@ -32,7 +35,7 @@ interface MoonContentProps {
 
 const MoonContent = ({ location }: MoonContentProps): ReactElement => {
   const { observer } = location;
-  const isCompact = useIsCompact();
+  const { height: windowHeight } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const time = useDisplayedTime(observer.timezone);
@@ -60,7 +63,7 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
         <View className="gap-3.5 pb-1 pt-1">
           <View className="items-center">
             <MoonDisc
-              size={isCompact ? 150 : 204}
+              size={getDiscSize(windowHeight)}
               appearance={position}
               hasGlow
             />

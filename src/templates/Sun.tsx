@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { LocationHeader } from '@/components/LocationHeader';
 import { LocationPrompt } from '@/components/LocationPrompt';
@@ -10,12 +10,18 @@ import { TimeStepper } from '@/components/sky/TimeStepper';
 import { SkyTint } from '@/components/sun/SkyTint';
 import { Stars } from '@/components/sun/Stars';
 import { SunTable } from '@/components/sun/SunTable';
+import { clamp } from '@/helpers/math';
 import { buildSunDayView, buildSunView } from '@/helpers/sun-view';
 import { useActiveLocation } from '@/hooks/use-active-location';
 import { useDayView } from '@/hooks/use-day-view';
 import { useDisplayedTime } from '@/hooks/use-displayed-time';
-import { useIsCompact } from '@/hooks/use-is-compact';
 import type { ActiveLocation } from '@/types/location';
+
+/** Everything but the plot, with the system bars. The plot takes the rest, so a tall phone does not scroll. */
+const FIXED_CONTENT_HEIGHT = 716;
+
+const getChartHeight = (windowHeight: number): number =>
+  clamp(windowHeight - FIXED_CONTENT_HEIGHT, 92, 196);
 
 interface SunContentProps {
   location: ActiveLocation;
@@ -23,7 +29,7 @@ interface SunContentProps {
 
 const SunContent = ({ location }: SunContentProps): ReactElement => {
   const { observer } = location;
-  const isCompact = useIsCompact();
+  const { height: windowHeight } = useWindowDimensions();
   const time = useDisplayedTime(observer.timezone);
   const dayView = useDayView(buildSunDayView, observer, time);
   const { period, headline, summary, nextEvent } = buildSunView(
@@ -43,7 +49,7 @@ const SunContent = ({ location }: SunContentProps): ReactElement => {
             body="sun"
             curve={dayView.curve}
             time={time}
-            height={isCompact ? 92 : 128}
+            height={getChartHeight(windowHeight)}
             positionText={summary}
             backdrop={<Stars period={period} />}
           />
