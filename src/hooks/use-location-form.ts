@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -28,7 +28,8 @@ export const useLocationForm = (
   const deviceTimezone = useDeviceStore((state) => state.timezone);
   const resolver = useMemo(() => {
     const others = savedLocations.filter(({ id }) => id !== location?.id);
-    return valibotResolver(
+    // Metro resolves valibotResolver to CommonJS, which would bundle a second copy of valibot.
+    return standardSchemaResolver<LocationFormValues, unknown, LocationDetails>(
       createLocationFormSchema(others.map(({ name }) => name)),
     );
   }, [location, savedLocations]);
