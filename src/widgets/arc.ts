@@ -2,8 +2,8 @@ import type { AltitudeCurve } from '@/helpers/altitude-curve';
 
 const MAX_MAGNIFICATION = 1.6;
 
-/** Four decimals are 0.1 px on the widest widget, and halve the timeline's JSON. */
-const roundCoordinate = (value: number): number => Number(value.toFixed(4));
+/** Three decimals are within 0.3 dp on the widest widget, and halve the timeline's JSON. */
+const roundCoordinate = (value: number): number => Number(value.toFixed(3));
 
 /** Centres and enlarges the part of the chart that the curve and the horizon use: polar night leaves two thirds of it empty. */
 export const cropCurve = ({

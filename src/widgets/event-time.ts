@@ -43,17 +43,18 @@ export const describeEventTime = (
   const displayedMs = roundToMinute(eventTimeMs);
   const time = formatEventTime(displayedMs, format);
   const [text = time, period = ''] = time.split(' ');
-  const spokenDay =
-    SPOKEN_DAYS[getDayOffset(displayedMs, referenceMs, timezone)];
+  const dayOffset = getDayOffset(displayedMs, referenceMs, timezone);
+  const spokenDay = SPOKEN_DAYS[dayOffset];
 
   if (spokenDay === undefined) {
     const date = formatDayAndMonth(displayedMs, timezone);
     return { text, suffix: period, date, spokenText: `${time} on ${date}` };
   }
-  const dayOffset = formatDayOffset(displayedMs, referenceMs, timezone);
+  const dayMarker =
+    dayOffset === 0 ? '' : formatDayOffset(displayedMs, referenceMs, timezone);
   return {
     text,
-    suffix: joinWords(period, dayOffset),
+    suffix: joinWords(period, dayMarker),
     date: null,
     spokenText: `${time}${spokenDay}`,
   };

@@ -3,6 +3,8 @@
  * WidgetEngine.swift calls these exports with strings and numbers.
  */
 
+import { Settings } from 'luxon';
+
 import type { WidgetDevice } from './model';
 import {
   parseSnapshot,
@@ -10,6 +12,9 @@ import {
   usesDeviceLocation,
 } from './snapshot';
 import { buildWidgetEntry, buildWidgetTimeline } from './timeline';
+
+// No text depends on the locale, and detecting it costs memory: luxon would construct another Intl.DateTimeFormat.
+Settings.defaultLocale = 'en-US';
 
 export const needsFix = (snapshotJson: string | null): boolean =>
   usesDeviceLocation(parseSnapshot(snapshotJson));

@@ -17,12 +17,10 @@ import {
   formatCompassPointName,
   formatDegrees,
 } from '@/helpers/format-angle';
-import type { TimeFormat } from '@/helpers/format-time';
-import { getLocalDay } from '@/helpers/time';
-import type { Observer } from '@/types/geography';
 
 import { cacheUntilExpiry } from './cache';
 import { buildAccessibilityLabel, buildInlineText } from './caption';
+import type { TimelineContext } from './context';
 import {
   describeEventTime,
   type EventTime,
@@ -55,11 +53,10 @@ interface PassTimes {
 
 const findPassTimes = (
   timeMs: number,
-  observer: Observer,
-  format: TimeFormat,
+  { observer, format, getDay }: TimelineContext,
 ): PassTimes => {
   const { riseMs, setMs } = findMoonPass(timeMs, observer);
-  const { endMs } = getLocalDay(timeMs, observer.timezone);
+  const { endMs } = getDay(timeMs);
   return {
     rise: describeEventTime(riseMs, timeMs, format),
     set: describeEventTime(setMs, timeMs, format),
@@ -139,15 +136,14 @@ const buildMoonContent = (
 
 /** The returned function must be called in time order. */
 export const createMoonContentBuilder = (
-  observer: Observer,
-  format: TimeFormat,
+  context: TimelineContext,
 ): ((timeMs: number, caption: WidgetCaption) => MoonContent) => {
   const getPassTimes = cacheUntilExpiry((timeMs) =>
-    findPassTimes(timeMs, observer, format),
+    findPassTimes(timeMs, context),
   );
   return (timeMs, caption) =>
     buildMoonContent(
-      computeMoonPosition(timeMs, observer),
+      computeMoonPosition(timeMs, context.observer),
       getPassTimes(timeMs),
       caption,
     );

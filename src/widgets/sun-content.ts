@@ -10,19 +10,17 @@ import {
   buildSunCurve,
   getCurvePoint,
 } from '@/helpers/altitude-curve';
-import type { TimeFormat } from '@/helpers/format-time';
 import {
   getSunPeriod,
   summarizeSunDay,
   SUN_EVENT_LABELS,
   type SunSummary,
 } from '@/helpers/sun-summary';
-import { getLocalDay } from '@/helpers/time';
-import type { Observer } from '@/types/geography';
 
 import { cropCurve } from './arc';
 import { cacheUntilExpiry } from './cache';
 import { buildAccessibilityLabel, buildInlineText } from './caption';
+import type { TimelineContext } from './context';
 import {
   describeEventTime,
   type EventTime,
@@ -53,10 +51,9 @@ interface NextEvent extends LabeledTime {
 
 const computeDayDetails = (
   timeMs: number,
-  observer: Observer,
-  format: TimeFormat,
+  { observer, format, getDay }: TimelineContext,
 ): SunDayDetails => {
-  const day = getLocalDay(timeMs, observer.timezone);
+  const day = getDay(timeMs);
   const sunDay = computeSunDay(timeMs, observer);
   const { events, ...texts } = summarizeSunDay(sunDay, timeMs, format);
   const describeKind = (kind: SunEventKind): LabeledTime => ({
@@ -79,12 +76,11 @@ const computeDayDetails = (
 
 const findNextEvent = (
   timeMs: number,
-  observer: Observer,
-  format: TimeFormat,
+  { observer, format, getDay }: TimelineContext,
 ): NextEvent => {
   // The search covers more than a year, in which the sun rises and sets at every latitude.
   const event = findNextSunEvent(timeMs, observer, HORIZON_EVENT_KINDS)!;
-  const { endMs } = getLocalDay(timeMs, observer.timezone);
+  const { endMs } = getDay(timeMs);
   return {
     label: SUN_EVENT_LABELS[event.kind],
     ...describeEventTime(event.timeMs, timeMs, format),
@@ -161,14 +157,13 @@ const buildValues = (
 
 /** The returned function must be called in time order. */
 export const createSunContentBuilder = (
-  observer: Observer,
-  format: TimeFormat,
+  context: TimelineContext,
 ): ((timeMs: number, caption: WidgetCaption) => SunContent) => {
   const getDayDetails = cacheUntilExpiry((timeMs) =>
-    computeDayDetails(timeMs, observer, format),
+    computeDayDetails(timeMs, context),
   );
   const getNextEvent = cacheUntilExpiry((timeMs) =>
-    findNextEvent(timeMs, observer, format),
+    findNextEvent(timeMs, context),
   );
 
   return (timeMs, caption) => {
@@ -179,7 +174,8 @@ export const createSunContentBuilder = (
     return {
       ...buildLabels(details, next, caption),
       ...values,
-      isUp: getSunPeriod(computeSunPosition(timeMs, observer)) === 'day',
+      isUp:
+        getSunPeriod(computeSunPosition(timeMs, context.observer)) === 'day',
       isPolar: details.polar !== 'none',
       subtitle: `${details.dayLength} · ${caption.locationLabel}`,
       inlineText: buildInlineText(

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/helpers/time';
 
 import { buildCaption } from './caption';
+import { createTimelineContext } from './context';
 import { resolveWidgetLocation } from './location';
 import type {
   WidgetDevice,
@@ -43,11 +44,10 @@ const createEntryBuilder = (
     return (timeMs) => ({ timeMs, notice: NOTICES[snapshot] });
   }
   const location = resolveWidgetLocation(snapshot, nowMs, device);
-  const { observer } = location;
-  const format = { timezone: observer.timezone, clock24h: snapshot.clock24h };
+  const context = createTimelineContext(location.observer, snapshot.clock24h);
   const generatedAtMs = Date.parse(snapshot.generatedAt);
-  const buildMoon = createMoonContentBuilder(observer, format);
-  const buildSun = createSunContentBuilder(observer, format);
+  const buildMoon = createMoonContentBuilder(context);
+  const buildSun = createSunContentBuilder(context);
 
   return (timeMs) => {
     const caption = buildCaption(location, timeMs - generatedAtMs);
