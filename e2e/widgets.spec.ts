@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
-const LOCATION_NAMES = /Upper Wharfedale|Current location|Reykjavík|Tromsø/;
+const LOCATION_NAMES = /Upper Wharfedale|Reykjavík|Tromsø/;
 
 const openGallery = async (page) => {
   await page.goto('/widgets');

@@ -177,7 +177,7 @@ export const createSunContentBuilder = (
       isUp:
         getSunPeriod(computeSunPosition(timeMs, context.observer)) === 'day',
       isPolar: details.polar !== 'none',
-      subtitle: `${details.dayLength} · ${caption.locationLabel}`,
+      subtitle: `${details.dayLength} · ${caption.shortLocationLabel}`,
       inlineText: buildInlineText(
         joinWords(title.text, title.suffix),
         '',

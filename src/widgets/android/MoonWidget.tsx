@@ -60,18 +60,23 @@ const buildDetails = ({ content, layout }: MoonWidgetProps): MeasuredPart => {
   const headingSize = FONT_SIZES.heading * scale;
   const bodySize = FONT_SIZES.body * scale;
   const gap = 2 * scale;
-  const hasSubtitle = shape === 'tall';
+  const isTall = shape === 'tall';
   const times = buildValuePair(moon.arrowValues, layout);
   const age = buildAgeLine(caption, layout);
   return {
     element: (
-      <FlexWidget style={{ width: 'match_parent' }}>
+      <FlexWidget
+        style={{
+          width: 'match_parent',
+          alignItems: isTall ? 'center' : 'flex-start',
+        }}
+      >
         <TextLine
           spans={[{ text: moon.phaseName, weight: 'semibold' }]}
           fontSize={headingSize}
           maxWidth={contentWidth}
         />
-        {hasSubtitle && (
+        {isTall && (
           <SecondaryLine
             text={`${moon.litText} · ${caption.shortLocationLabel}`}
             fontSize={bodySize}
@@ -90,7 +95,7 @@ const buildDetails = ({ content, layout }: MoonWidgetProps): MeasuredPart => {
     ),
     height:
       getLineHeight(headingSize) +
-      getLineHeight(bodySize, hasSubtitle ? 2 : 1) +
+      getLineHeight(bodySize, isTall ? 2 : 1) +
       2 * gap +
       times.height +
       age.height,

@@ -25,6 +25,11 @@ export const FONT_SIZES = {
 };
 
 const MIN_PAIR_GAP_EM = 0.3;
+const PAIR_ROW_STYLE = {
+  width: 'match_parent',
+  flexDirection: 'row',
+  justifyContent: 'space-between',
+} as const;
 
 export const Spacer = (): ReactElement => <FlexWidget style={{ flex: 1 }} />;
 
@@ -113,17 +118,7 @@ export const buildValuePair = (
   ));
   return {
     element: (
-      <FlexWidget
-        style={{
-          width: 'match_parent',
-          ...(isRow && {
-            flexDirection: 'row',
-            justifyContent: 'space-between',
-          }),
-        }}
-      >
-        {elements}
-      </FlexWidget>
+      <FlexWidget style={isRow ? PAIR_ROW_STYLE : {}}>{elements}</FlexWidget>
     ),
     height: getLineHeight(fontSize, isRow ? 1 : lines.length),
   };
