@@ -18,6 +18,7 @@ describe('formatBearing', () => {
   it.each([
     [136, '136° SE'],
     [104, '104° ESE'],
+    [33.6, '34° NE'],
     [359.7, '0° N'],
     [-90, '270° W'],
   ])('formats %d as "%s"', (azimuthDeg, expected) => {

@@ -1,7 +1,24 @@
+import { createFixFixture, GREENWICH } from '@test/fakes/sample-locations';
 import { advanceTime, pressButton, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { GPS_TIMEOUT_MS } from '@/actions/gps';
+
+describe('location chip', () => {
+  it.each(['/moon', '/sun'])(
+    'shows the age of an old fix on %s',
+    async (url) => {
+      await renderApp(url, {
+        gps: { delayMs: Infinity },
+        stored: {
+          lastFix: createFixFixture(GREENWICH, '2027-01-14T12:00:00Z'),
+        },
+      });
+
+      expect(screen.getByText('Last fix 3 days ago')).toBeOnTheScreen();
+    },
+  );
+});
 
 describe('location prompt', () => {
   it.each(['/', '/moon', '/sun'])(

@@ -8,7 +8,6 @@ import { useIsCompact } from '@/hooks/use-is-compact';
 import { AppText } from '../AppText';
 import { BearingChart } from './BearingChart';
 import { PositionTable } from './PositionTable';
-import { LocationStatusChip } from './StatusChips';
 
 interface CompassUnavailableProps {
   sky: FinderSky;
@@ -19,7 +18,6 @@ export const CompassUnavailable = ({
   sky,
 }: CompassUnavailableProps): ReactElement => {
   const isCompact = useIsCompact();
-  const isFixStale = sky.location.source === 'gps' && !sky.freshFix;
 
   return (
     <View className="grow justify-between gap-3">
@@ -38,7 +36,6 @@ export const CompassUnavailable = ({
         >
           {getManualDirections(sky.moon, sky.path)}
         </AppText>
-        {isFixStale && <LocationStatusChip sky={sky} />}
       </View>
       <BearingChart size={isCompact ? 150 : 250} sky={sky} />
       <PositionTable sky={sky} />

@@ -8,14 +8,14 @@ import { HOUR_MS, toLocalDateTime } from '@/helpers/time';
 import type { FinderSky } from '@/hooks/use-finder-sky';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
-import { AppText, type TextVariant } from '../AppText';
+import { FittedText } from '../FittedText';
 import { RowCard } from '../RowCard';
 
 const UPCOMING_HOURS = [1, 2, 3];
 
 interface TableRowProps {
   cells: [time: string, azimuth: string, altitude: string];
-  variant: TextVariant;
+  variant: 'heading' | 'body' | 'caption';
   isDimmed: boolean;
 }
 
@@ -26,16 +26,14 @@ const TableRow = ({
 }: TableRowProps): ReactElement => (
   <View accessible className="min-h-touch flex-row items-center">
     {cells.map((text, index) => (
-      <AppText
+      <FittedText
         key={index}
         variant={variant}
         color={isDimmed ? 'secondary' : 'primary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
         className={`flex-1 ${index > 0 ? 'text-right' : ''}`}
       >
         {text}
-      </AppText>
+      </FittedText>
     ))}
   </View>
 );

@@ -9,6 +9,7 @@ import { useIsCompact } from '@/hooks/use-is-compact';
 import { useFinderStore } from '@/stores/finder.store';
 
 import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -48,23 +49,16 @@ const ReadoutColumn = ({
       </AppText>
       <View className="flex-row items-center gap-1.5">
         <Icon name={delta.icon} size={isCompact ? 16 : 20} color="accent" />
-        <AppText
+        <FittedText
           variant={isCompact ? 'heading' : 'value'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
           className="shrink"
         >
           {delta.text}
-        </AppText>
+        </FittedText>
       </View>
-      <AppText
-        variant={isCompact ? 'chip' : 'caption'}
-        color="secondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <FittedText variant={isCompact ? 'chip' : 'caption'} color="secondary">
         {caption}
-      </AppText>
+      </FittedText>
     </View>
   );
 };

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getFixAgeMs } from '@/helpers/active-location';
 import { formatBearing } from '@/helpers/format-angle';
-import { formatAge } from '@/helpers/format-time';
 import type { FinderSky } from '@/hooks/use-finder-sky';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { useFinderStore } from '@/stores/finder.store';
+import { selectIsLocating, useGpsStore } from '@/stores/gps.store';
 
-import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 
 interface StatusChipProps {
   label: string;
@@ -27,39 +26,28 @@ const StatusChip = ({
     <View
       className={`size-[7px] rounded-full ${isReliable ? 'bg-accent' : 'bg-sun'}`}
     />
-    <AppText
-      variant="chip"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.3}
-      className="shrink"
-    >
+    <FittedText variant="chip" className="shrink">
       {label}
-    </AppText>
+    </FittedText>
   </View>
 );
-
-const getLocationChip = ({
-  location,
-  freshFix,
-  nowMs,
-}: FinderSky): StatusChipProps => {
-  if (location.source === 'saved')
-    return { label: 'Saved place', isReliable: true };
-  if (freshFix) return { label: 'GPS', isReliable: true };
-  return {
-    label: `Last fix ${formatAge(getFixAgeMs(location.fix, nowMs))}`,
-    isReliable: false,
-  };
-};
 
 interface StatusChipsProps {
   sky: FinderSky;
 }
 
-export const LocationStatusChip = ({ sky }: StatusChipsProps): ReactElement => (
-  <StatusChip {...getLocationChip(sky)} />
-);
+const SourceChip = ({ sky }: StatusChipsProps): ReactElement => {
+  const isLocating = useGpsStore(selectIsLocating);
+  if (sky.location.source === 'saved')
+    return <StatusChip label="Saved place" isReliable />;
+  if (sky.freshFix) return <StatusChip label="GPS" isReliable />;
+  return (
+    <StatusChip
+      label={isLocating ? 'Locating…' : 'No GPS'}
+      isReliable={false}
+    />
+  );
+};
 
 /** Each minimum width fits the longest bearing, so the row does not move as the heading changes. */
 const HeadingChip = ({ sky }: StatusChipsProps): ReactElement => {
@@ -82,6 +70,6 @@ const HeadingChip = ({ sky }: StatusChipsProps): ReactElement => {
 export const StatusChips = ({ sky }: StatusChipsProps): ReactElement => (
   <View className="flex-row justify-center gap-2">
     <HeadingChip sky={sky} />
-    <LocationStatusChip sky={sky} />
+    <SourceChip sky={sky} />
   </View>
 );

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { MoonPosition } from '@/astronomy';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FittedText } from '@/components/FittedText';
 import { Icon, type IconName } from '@/components/Icon';
-import { FittedText } from '@/components/sky/FittedText';
 import {
   formatAzimuth,
   formatCompassPoint,

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { FittedText } from '@/components/FittedText';
 import { useIsCompact } from '@/hooks/use-is-compact';
-
-import { FittedText } from './FittedText';
 
 /** A countdown's units are set smaller than its digits. */
 const UNIT_PATTERN = /( h | m$| min$)/;

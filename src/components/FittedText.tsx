@@ -1,10 +1,18 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { MAX_DENSE_FONT_SCALE } from '@/theme';
 
-const LINE_HEIGHTS = { title: 34, value: 27, body: 21, caption: 18 };
+import { AppText } from './AppText';
+
+const LINE_HEIGHTS = {
+  title: 34,
+  value: 27,
+  heading: 22,
+  body: 21,
+  caption: 18,
+  chip: 16,
+};
 
 /** Leaves a margin: iOS shrinks the font to 4 points if the frame rounds to less than the line height. */
 const FRAME_HEIGHT_RATIO = 1.1;
@@ -13,7 +21,7 @@ interface FittedTextProps extends ComponentProps<typeof AppText> {
   variant: keyof typeof LINE_HEIGHTS;
 }
 
-/** One line that shrinks to fit, because a wrap would move the chart during a drag. */
+/** One line that shrinks to fit, for changing text whose wrap would move the layout. */
 export const FittedText = ({
   style,
   ...textProps
