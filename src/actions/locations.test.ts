@@ -8,6 +8,7 @@ import {
   flushWrites,
   getLoadedNames,
   getToast,
+  getUndoToast,
   LOCATIONS_KEY,
   startStores,
 } from '@test/support/storage';
@@ -16,7 +17,12 @@ import { MAX_LOCATION_COUNT } from '@/stores/locations.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useViewStore } from '@/stores/view.store';
 
-import { addLocation, deleteLocation, starLocation } from './locations';
+import {
+  addLocation,
+  deleteLocation,
+  starGps,
+  starLocation,
+} from './locations';
 import { pickLocation } from './view';
 
 const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
@@ -79,6 +85,16 @@ describe('addLocation', () => {
   });
 });
 
+describe('starGps', () => {
+  it('does not claim that GPS is in use while location access is off', async () => {
+    await startStores({ gps: { foreground: 'denied' } });
+
+    starGps();
+
+    expect(getToast().message).toMatch(/once location is on/);
+  });
+});
+
 describe('starLocation', () => {
   it('clears the picked location', async () => {
     await startWithLocations([HOME, LOFOTEN_CAMP]);
@@ -116,14 +132,51 @@ describe('deleteLocation', () => {
     pickLocation(HOME_PICK);
     deleteLocation(HOME.id);
 
-    getToast().action.onPress();
+    getUndoToast().action.onPress();
 
     expect(useViewStore.getState().pickedLocation).toEqual(HOME_PICK);
   });
 
+  it('restores consecutive deletions in their order with one Undo', () => {
+    deleteLocation(HOME.id);
+    deleteLocation(LOFOTEN_CAMP.id);
+
+    getUndoToast().action.onPress();
+
+    expect(getLoadedNames()).toEqual(['Home', 'Lofoten camp']);
+  });
+
+  it('counts consecutive deletions in the message', () => {
+    deleteLocation(HOME.id);
+    deleteLocation(LOFOTEN_CAMP.id);
+
+    expect(getUndoToast().message).toBe('Deleted 2 places.');
+  });
+
+  it('does not restore a name that was reused after the deletion', async () => {
+    const { clock } = await startWithLocations([HOME]);
+    deleteLocation(HOME.id);
+    addLocation(clock, { ...details, name: 'HOME' });
+
+    getUndoToast().action.onPress();
+
+    expect(getLoadedNames()).toEqual(['HOME']);
+  });
+
+  it('does not restore a location beyond the limit', async () => {
+    const locations = createNumberedLocations(MAX_LOCATION_COUNT);
+    const { clock } = await startWithLocations(locations);
+    deleteLocation(locations[0].id);
+    addLocation(clock, details);
+
+    getUndoToast().action.onPress();
+
+    expect(getLoadedNames()).toHaveLength(MAX_LOCATION_COUNT);
+  });
+
   it('restores the location once, at its index, when Undo runs twice', () => {
     deleteLocation(HOME.id);
-    const undo = getToast().action.onPress;
+    const undo = getUndoToast().action.onPress;
 
     undo();
     undo();

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { foldCase } from '@/helpers/normalize-text';
 import type { Clock } from '@/services/types';
 import { selectGpsAccess, useGpsStore } from '@/stores/gps.store';
 import { selectIsAtLimit, useLocationsStore } from '@/stores/locations.store';
 import { useSettingsStore } from '@/stores/settings.store';
+import { useToastStore } from '@/stores/toast.store';
 import { useViewStore } from '@/stores/view.store';
 import type { LocationDetails, SavedLocation } from '@/types/location';
 
@@ -12,7 +14,7 @@ import {
   selectGpsSource,
   selectSavedSource,
 } from './settings';
-import { showToast } from './toast';
+import { hideToast, showToast, showUndoToast } from './toast';
 import { pickLocation } from './view';
 
 export const LOCATION_LIMIT_MESSAGE =
@@ -28,9 +30,16 @@ const setSavedLocations = (savedLocations: SavedLocation[]): void => {
 const getTimestamp = (clock: Clock): string =>
   new Date(clock.getNowMs()).toISOString();
 
+const isGpsAvailable = (): boolean =>
+  selectGpsAccess(useGpsStore.getState()) === 'available';
+
 export const starGps = (): void => {
   selectGpsSource();
-  showToast({ message: 'The app and widgets now use GPS.' });
+  showToast({
+    message: isGpsAvailable()
+      ? 'The app and widgets now use GPS.'
+      : 'The app and widgets will use GPS once location is on.',
+  });
 };
 
 export const starLocation = ({ id, name }: SavedLocation): void => {
@@ -63,7 +72,7 @@ export const addLocation = (
     useSettingsStore.getState().defaultLocationId === null;
   setSavedLocations([...getSavedLocations(), location]);
 
-  if (isFirst && selectGpsAccess(useGpsStore.getState()) !== 'available') {
+  if (isFirst && !isGpsAvailable()) {
     starLocation(location);
   } else {
     showToast({ message: `Added ${location.name}.` });
@@ -86,6 +95,44 @@ export const updateLocation = (
   showToast({ message: `Updated ${details.name}.` });
 };
 
+/** Returns false, and shows the reason, when a location saved since the deletion has its name or filled the list. */
+const restoreLocation = (location: SavedLocation, index: number): boolean => {
+  const savedLocations = [...getSavedLocations()];
+  const foldedName = foldCase(location.name);
+  const isNameTaken = savedLocations.some(
+    ({ name }) => foldCase(name) === foldedName,
+  );
+  if (isNameTaken || selectIsAtLimit({ savedLocations })) {
+    showToast({
+      message: `Couldn’t restore ${location.name}: ${isNameTaken ? 'another place has that name' : 'your list is full'}.`,
+      isError: true,
+    });
+    return false;
+  }
+  savedLocations.splice(index, 0, location);
+  setSavedLocations(savedLocations);
+  return true;
+};
+
+/** While an earlier Undo is still shown, the new one reverts those deletions too, latest first. */
+const offerUndo = (message: string, undoDeletion: () => void): void => {
+  const { toast, undoToast: previous } = useToastStore.getState();
+  const deletionCount = (previous?.deletionCount ?? 0) + 1;
+  // A notice such as "Added Home." may describe the deleted location.
+  if (!toast?.isError) hideToast();
+  showUndoToast({
+    message: previous ? `Deleted ${deletionCount} places.` : message,
+    deletionCount,
+    action: {
+      label: 'Undo',
+      onPress: () => {
+        undoDeletion();
+        previous?.action?.onPress();
+      },
+    },
+  });
+};
+
 /** Shows a toast whose Undo restores the location at its index, with its star and its pick. */
 export const deleteLocation = (locationId: string): void => {
   const index = getSavedLocations().findIndex(({ id }) => id === locationId);
@@ -98,26 +145,19 @@ export const deleteLocation = (locationId: string): void => {
     pickedLocation?.source === 'saved' &&
     pickedLocation.locationId === locationId;
 
-  const listOthers = (): SavedLocation[] =>
-    getSavedLocations().filter(({ id }) => id !== locationId);
-
-  const restoreLocation = (): void => {
-    const savedLocations = listOthers();
-    savedLocations.splice(index, 0, location);
-    setSavedLocations(savedLocations);
-    if (wasDefault) {
-      useSettingsStore.setState({ locationSource, defaultLocationId });
-    }
-    if (wasPicked) pickLocation(pickedLocation);
-  };
-
-  setSavedLocations(listOthers());
+  setSavedLocations(getSavedLocations().filter(({ id }) => id !== locationId));
   if (wasDefault) clearMissingDefaultLocation();
   if (wasPicked) pickLocation(null);
 
   const hadStar = wasDefault && locationSource === 'saved';
-  showToast({
-    message: `Deleted ${location.name}.${hadStar ? ' GPS is now the default.' : ''}`,
-    action: { label: 'Undo', onPress: restoreLocation },
-  });
+  offerUndo(
+    `Deleted ${location.name}.${hadStar ? ' GPS is now the default.' : ''}`,
+    () => {
+      if (!restoreLocation(location, index)) return;
+      if (wasDefault) {
+        useSettingsStore.setState({ locationSource, defaultLocationId });
+      }
+      if (wasPicked) pickLocation(pickedLocation);
+    },
+  );
 };

@@ -1,4 +1,8 @@
-import { type Toast, useToastStore } from '@/stores/toast.store';
+import {
+  type Toast,
+  type UndoToast,
+  useToastStore,
+} from '@/stores/toast.store';
 
 export const showToast = (toast: Toast): void => {
   useToastStore.setState({ toast });
@@ -6,6 +10,14 @@ export const showToast = (toast: Toast): void => {
 
 export const hideToast = (): void => {
   useToastStore.setState({ toast: null });
+};
+
+export const showUndoToast = (undoToast: UndoToast): void => {
+  useToastStore.setState({ undoToast });
+};
+
+export const hideUndoToast = (): void => {
+  useToastStore.setState({ undoToast: null });
 };
 
 export const setToastClearance = (bottomClearance: number | null): void => {

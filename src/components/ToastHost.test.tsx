@@ -8,7 +8,7 @@ import {
   ACTION_DURATION_MS,
   NOTICE_DURATION_MS,
   SCREEN_READER_DURATION_MS,
-} from './ToastHost';
+} from './ToastCard';
 
 const UNDO_TOAST = {
   message: 'Deleted Home.',

@@ -93,6 +93,16 @@ describe('Locations', () => {
     expect(readStoredLocations(services)).toEqual(stored.savedLocations);
   });
 
+  it('keeps Undo when a later message appears', async () => {
+    await renderApp('/locations', { stored });
+    await deleteWithScreenReader('Home');
+    await pressButton('Make Lofoten camp the default');
+
+    await pressButton('Undo');
+
+    expect(getLocationRow('Home')).toBeOnTheScreen();
+  });
+
   it('hides the Delete button of a closed row from screen readers', async () => {
     await renderApp('/locations', { stored });
 

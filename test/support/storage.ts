@@ -23,6 +23,8 @@ export const getLoadedNames = () =>
 
 export const getToast = () => useToastStore.getState().toast;
 
+export const getUndoToast = () => useToastStore.getState().undoToast;
+
 /** Loads the stores as a new process would. prepareStorage may first alter the items or add faults. */
 export const startStores = async (options = {}, prepareStorage = () => {}) => {
   jest.useFakeTimers();
