@@ -54,7 +54,6 @@ export const SavedLocationRow = memo(function SavedLocationRow({
     <View className="px-gutter pb-2">
       <SwipeToDelete
         name={name}
-        itemKey={id}
         isOpen={isSwiped}
         onOpenChange={(isOpen) => onSwipeChange(id, isOpen)}
         onDelete={handleDelete}

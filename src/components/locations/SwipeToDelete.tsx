@@ -3,7 +3,6 @@ import {
   type ReactNode,
   useLayoutEffect,
   useRef,
-  useState,
 } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -19,8 +18,6 @@ interface SwipeToDeleteProps {
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
   onDelete: () => void;
-  /** A new value means that the list has recycled this row for another item. */
-  itemKey: string;
   children: ReactNode;
 }
 
@@ -30,17 +27,15 @@ export const SwipeToDelete = ({
   isOpen,
   onOpenChange,
   onDelete,
-  itemKey,
   children,
 }: SwipeToDeleteProps): ReactElement => {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openedKey, setOpenedKey] = useState<string | null>(null);
 
+  // A recycled row is closed too: reset() would leave its tap gesture enabled, which cancels presses on a phone.
   useLayoutEffect(() => {
-    if (isOpen || openedKey === null) return;
-    if (openedKey === itemKey) swipeableRef.current?.close();
-    else swipeableRef.current?.reset();
-  }, [isOpen, itemKey, openedKey]);
+    const swipeable = swipeableRef.current;
+    return isOpen ? () => swipeable?.close() : undefined;
+  }, [isOpen]);
 
   const renderDeleteButton = (): ReactElement => (
     // A closed row keeps this button in the tree, so it is hidden from screen readers until the row opens.
@@ -63,14 +58,8 @@ export const SwipeToDelete = ({
       overshootRight={false}
       containerStyle={{ overflow: 'visible' }}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => {
-        setOpenedKey(itemKey);
-        onOpenChange(true);
-      }}
-      onSwipeableClose={() => {
-        setOpenedKey(null);
-        onOpenChange(false);
-      }}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableClose={() => onOpenChange(false)}
     >
       {children}
     </ReanimatedSwipeable>
