@@ -8,6 +8,7 @@ import {
   AXES,
   type Axis,
   parseCoordinate,
+  parseCoordinatePair,
   readStatedSign,
   removeStatedSign,
 } from './coordinates';
@@ -44,12 +45,14 @@ export const toCoordinateInput = (valueDeg: number): CoordinateInput => {
   return { text, isNegative: valueDeg < 0 };
 };
 
-/** The hemisphere follows a sign that is typed or deleted, and otherwise keeps its value. */
+/** The hemisphere follows a pair, or a sign that is typed or deleted, and otherwise keeps its value. */
 export const changeCoordinateText = (
   previous: CoordinateInput,
   text: string,
   axis: Axis,
 ): CoordinateInput => {
+  const pair = parseCoordinatePair(text);
+  if (pair) return { text, isNegative: pair[axis] < 0 };
   const sign = readStatedSign(text, axis);
   const followsText = sign ?? readStatedSign(previous.text, axis);
   return {
@@ -93,11 +96,22 @@ const COORDINATES_SCHEMA = v.object({
   longitude: createCoordinateSchema('longitude'),
 });
 
-/** Returns null unless both fields are valid. */
+/** Returns null unless both fields are valid, or one holds a valid pair. */
 export const readCoordinates = (
   inputs: Record<Axis, CoordinateInput>,
 ): Coordinates | null => {
-  const result = v.safeParse(COORDINATES_SCHEMA, inputs);
+  const pair =
+    parseCoordinatePair(inputs.latitude.text) ??
+    parseCoordinatePair(inputs.longitude.text);
+  const result = v.safeParse(
+    COORDINATES_SCHEMA,
+    pair
+      ? {
+          latitude: toCoordinateInput(pair.latitude),
+          longitude: toCoordinateInput(pair.longitude),
+        }
+      : inputs,
+  );
   return result.success ? result.output : null;
 };
 

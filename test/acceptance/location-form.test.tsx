@@ -8,7 +8,7 @@ import {
 } from '@test/support/locations';
 import { advanceTime, pressButton, renderApp } from '@test/support/render-app';
 import { readStoredLocations } from '@test/support/storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const VALID_FIELDS = { Name: 'Camp', Latitude: '54.19', Longitude: '-2.09' };
 
@@ -17,6 +17,13 @@ const renderForm = async (fields = {}, options = {}) => {
   await pressButton('Add');
   await fillForm(fields);
   return app;
+};
+
+const typeLatitude = async (text) => {
+  for (const character of text) {
+    const { value } = screen.getByLabelText('Latitude').props;
+    await fillForm({ Latitude: value + character });
+  }
 };
 
 const saveForm = async (services) => {
@@ -140,15 +147,58 @@ describe('the coordinate fields', () => {
   it('wait for the end of a pair that is typed key by key', async () => {
     const { services } = await renderForm({ Name: 'Camp' });
 
-    for (const character of '51.48, -0.12') {
-      const { value } = screen.getByLabelText('Latitude').props;
-      await fillForm({ Latitude: value + character });
-    }
+    await typeLatitude('51.48, -0.12');
 
     expect(await saveForm(services)).toMatchObject({
       latitude: 51.48,
       longitude: -0.12,
     });
+  });
+
+  it('show no error for a typed pair after a failed save', async () => {
+    await renderForm();
+    await pressButton('Save');
+
+    await typeLatitude('51.48, -0.12');
+
+    expect(screen.queryByText(/latitude like/)).toBeNull();
+  });
+
+  it('do not take two keystrokes before one render for a paste', async () => {
+    await renderForm({ Latitude: '51.48, ' });
+    const { onChangeText } = screen.getByLabelText('Latitude').props;
+
+    await act(async () => {
+      onChangeText('51.48, -');
+      onChangeText('51.48, -0');
+    });
+
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('51.48, -0');
+  });
+
+  it.each([
+    ['51.48, 0.12', 'Longitude', 'W', [51.48, -0.12]],
+    ['33.87, 151.21', 'Latitude', 'S', [-33.87, 151.21]],
+    ['12S 77W', 'Latitude', 'N', [12, -77]],
+  ])(
+    'keep the typed pair %s when %s is then set to %s',
+    async (text, label, segment, [latitude, longitude]) => {
+      const { services } = await renderForm({ Name: 'Camp' });
+      await typeLatitude(text);
+
+      await selectSegment(`${label} hemisphere`, segment);
+
+      expect(await saveForm(services)).toMatchObject({ latitude, longitude });
+    },
+  );
+
+  it('move the hemisphere control to that of a typed pair', async () => {
+    await renderForm();
+    await selectSegment('Latitude hemisphere', 'S');
+
+    await typeLatitude('51.48, 0.12');
+
+    expect(getSelectedSegment('Latitude hemisphere')).toBe('N');
   });
 
   it('move the hemisphere control to a typed sign', async () => {
@@ -194,6 +244,14 @@ describe('the time zone field', () => {
     await pressButton('Use Oslo time');
 
     expect((await saveForm(services)).timezone).toBe('Europe/Oslo');
+  });
+
+  it('offers the zone of a pair that is still in one field', async () => {
+    await renderForm();
+
+    await typeLatitude('68.09, 13.23');
+
+    expect(screen.getByRole('button', { name: 'Use Oslo time' })).toBeVisible();
   });
 
   it('offers no zone that has the same offsets', async () => {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
-import type { Axis } from '@/helpers/coordinates';
+import { type Axis, parseCoordinatePair } from '@/helpers/coordinates';
 import {
   AXIS_LABELS,
   changeCoordinateText,
@@ -16,6 +16,7 @@ import {
 } from '@/hooks/use-location-form';
 
 import { Field } from './Field';
+import { splitTypedPair } from './split-typed-pair';
 
 /** Both have digits, marks and letters; the numeric keypads lack the last two. */
 const KEYBOARD_TYPE =
@@ -32,7 +33,7 @@ const HEMISPHERES = {
   ],
 };
 
-const PAIR_HINT = 'Paste a pair into either field to fill both.';
+const PAIR_HINT = 'You can paste both into either field.';
 
 const PLACEHOLDERS = { latitude: 'e.g. 51.48', longitude: 'e.g. 13.23' };
 
@@ -57,58 +58,61 @@ export const CoordinateField = ({
   form,
   axis,
 }: CoordinateFieldProps): ReactElement => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name: axis });
   const label = AXIS_LABELS[axis];
   const isLast = axis === 'longitude';
+  // A typed pair is validated once it is split.
+  const error = parseCoordinatePair(value.text)
+    ? undefined
+    : fieldState.error?.message;
+
+  const handleTextChange = (text: string): void => {
+    // Fast typing can deliver several keystrokes before value is rendered again.
+    const previous = form.getValues(axis);
+    const isPaste = !isSingleKeystroke(previous.text, text);
+    if (isPaste && fillCoordinatePair(form, text)) return;
+    onChange(changeCoordinateText(previous, text, axis));
+  };
+
+  const handleHemisphereChange = (isNegative: boolean): void => {
+    splitTypedPair(form);
+    onChange(changeHemisphere(form.getValues(axis), isNegative, axis));
+  };
+
   return (
-    <Controller
-      control={form.control}
-      name={axis}
-      render={({ field, fieldState: { error, invalid } }) => (
-        <Field
-          label={label}
-          error={error?.message}
-          hint={isLast ? PAIR_HINT : undefined}
-        >
-          <Input
-            ref={field.ref}
-            aria-label={label}
-            accessibilityHint={error?.message}
-            placeholder={PLACEHOLDERS[axis]}
-            value={field.value.text}
-            onChangeText={(text) => {
-              // A pair that is still being typed is split on blur or on save.
-              const isPaste = !isSingleKeystroke(field.value.text, text);
-              if (isPaste && fillCoordinatePair(form, text)) return;
-              field.onChange(changeCoordinateText(field.value, text, axis));
-            }}
-            onBlur={() => {
-              fillCoordinatePair(form, field.value.text);
-              field.onBlur();
-            }}
-            isInvalid={invalid}
-            keyboardType={KEYBOARD_TYPE}
-            autoCapitalize="none"
-            returnKeyType={isLast ? 'done' : 'next'}
-            submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-            onSubmitEditing={() => !isLast && form.setFocus('longitude')}
-            trailing={
-              <View className="pr-1">
-                <SegmentedChoice
-                  label={`${label} hemisphere`}
-                  segments={HEMISPHERES[axis]}
-                  value={field.value.isNegative}
-                  onChange={(isNegative) =>
-                    field.onChange(
-                      changeHemisphere(field.value, isNegative, axis),
-                    )
-                  }
-                  minWidth={92}
-                />
-              </View>
-            }
-          />
-        </Field>
-      )}
-    />
+    <Field label={label} error={error} hint={isLast ? PAIR_HINT : undefined}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        accessibilityHint={error}
+        placeholder={PLACEHOLDERS[axis]}
+        value={value.text}
+        onChangeText={handleTextChange}
+        onBlur={() => {
+          splitTypedPair(form);
+          onBlur();
+        }}
+        isInvalid={error !== undefined}
+        keyboardType={KEYBOARD_TYPE}
+        autoCapitalize="none"
+        returnKeyType={isLast ? 'done' : 'next'}
+        submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+        onSubmitEditing={() => !isLast && form.setFocus('longitude')}
+        trailing={
+          <View className="pr-1">
+            <SegmentedChoice
+              label={`${label} hemisphere`}
+              segments={HEMISPHERES[axis]}
+              value={value.isNegative}
+              onChange={handleHemisphereChange}
+              minWidth={92}
+            />
+          </View>
+        }
+      />
+    </Field>
   );
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { enableLocationAccess } from '@/actions/permissions';
 import { Button } from '@/components/Button';
@@ -42,6 +42,8 @@ export const CurrentPositionButton = ({
     JSON.stringify(form.getValues(['latitude', 'longitude']));
 
   const fillCurrentPosition = async (): Promise<void> => {
+    // The keyboard would cover an error beneath the button.
+    Keyboard.dismiss();
     const fieldsBefore = serializeFields();
     const fix = await requestPosition();
     // Coordinates that were typed during the wait take precedence.

@@ -20,11 +20,17 @@ const styles = StyleSheet.create({
 
 interface FormBodyProps {
   onSave: () => void;
+  /** Shown above Save, where neither the keyboard nor scrolling can hide it. */
+  suggestion: ReactNode;
   children: ReactNode;
 }
 
 /** Scrolling fields over a Save button that stays above the keyboard. */
-export const FormBody = ({ onSave, children }: FormBodyProps): ReactElement => {
+export const FormBody = ({
+  onSave,
+  suggestion,
+  children,
+}: FormBodyProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const footerHeight = footerSize?.height ?? 0;
@@ -43,8 +49,9 @@ export const FormBody = ({ onSave, children }: FormBodyProps): ReactElement => {
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
           onLayout={handleFooterLayout}
-          className="bg-background px-gutter pb-3 pt-2"
+          className="gap-2 bg-background px-gutter pb-3 pt-2"
         >
+          {suggestion}
           <Button label="Save" onPress={onSave} />
         </View>
       </KeyboardStickyView>

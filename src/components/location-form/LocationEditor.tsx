@@ -9,15 +9,17 @@ import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { fillCoordinatePair, useLocationForm } from '@/hooks/use-location-form';
+import { useLocationForm } from '@/hooks/use-location-form';
 import type { LocationDetails, SavedLocation } from '@/types/location';
 
 import { CoordinateField } from './CoordinateField';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import { FormBody } from './FormBody';
 import { NameField } from './NameField';
+import { splitTypedPair } from './split-typed-pair';
 import { TimezoneField } from './TimezoneField';
 import { TimezoneSheet } from './TimezoneSheet';
+import { TimezoneSuggestion } from './TimezoneSuggestion';
 
 interface LocationEditorProps {
   /** Null for a new location. */
@@ -48,8 +50,7 @@ export const LocationEditor = ({
     form.setValue('timezone', timezone, { shouldDirty: true });
 
   const submitForm = (): void => {
-    fillCoordinatePair(form, form.getValues('latitude').text);
-    fillCoordinatePair(form, form.getValues('longitude').text);
+    splitTypedPair(form);
     void form.handleSubmit((details) =>
       guard.commitAndLeave(() => onSave(details)),
     )();
@@ -66,16 +67,17 @@ export const LocationEditor = ({
               onPress={closeScreen}
             />
           </NavigationHeader>
-          <FormBody onSave={submitForm}>
+          <FormBody
+            onSave={submitForm}
+            suggestion={
+              <TimezoneSuggestion form={form} onAccept={setTimezone} />
+            }
+          >
             <NameField form={form} />
             <CoordinateField form={form} axis="latitude" />
             <CoordinateField form={form} axis="longitude" />
             <CurrentPositionButton form={form} />
-            <TimezoneField
-              form={form}
-              onOpenList={openList}
-              onChange={setTimezone}
-            />
+            <TimezoneField form={form} onOpenList={openList} />
             {location && (
               <Button
                 label="Delete place"

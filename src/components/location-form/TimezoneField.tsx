@@ -7,13 +7,11 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { formatClockTime } from '@/helpers/format-time';
 import { formatTimezoneName } from '@/helpers/format-timezone';
-import { readCoordinates } from '@/helpers/location-form';
 import { MINUTE_MS } from '@/helpers/time';
 import type { LocationFormApi } from '@/hooks/use-location-form';
 import { useNow } from '@/hooks/use-now';
 import { useSupportedTimezone } from '@/hooks/use-supported-timezone';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { useTimezoneSuggestion } from '@/hooks/use-timezone-suggestion';
 import { useDeviceStore } from '@/stores/device.store';
 
 import { Field } from './Field';
@@ -21,24 +19,16 @@ import { Field } from './Field';
 interface TimezoneFieldProps {
   form: LocationFormApi;
   onOpenList: () => void;
-  onChange: (timezone: string) => void;
 }
 
 export const TimezoneField = ({
   form,
   onOpenList,
-  onChange,
 }: TimezoneFieldProps): ReactElement => {
   const nowMs = useNow(MINUTE_MS);
   const deviceTimezone = useDeviceStore((state) => state.timezone);
-  const [latitude, longitude, formTimezone] = useWatch({
-    control: form.control,
-    name: ['latitude', 'longitude', 'timezone'],
-  });
-  const timezone = useSupportedTimezone(formTimezone);
-  const suggestion = useTimezoneSuggestion(
-    readCoordinates({ latitude, longitude }),
-    timezone,
+  const timezone = useSupportedTimezone(
+    useWatch({ control: form.control, name: 'timezone' }),
   );
 
   const name = formatTimezoneName(timezone);
@@ -61,23 +51,6 @@ export const TimezoneField = ({
         </View>
         <Icon name="chevron-right" size={22} />
       </Touchable>
-      {suggestion && (
-        <Touchable
-          aria-label={`Use ${formatTimezoneName(suggestion)} time`}
-          onPress={() => onChange(suggestion)}
-          className="min-h-touch flex-row items-center gap-3 rounded-2xl bg-accent/10 px-4 py-2.5"
-        >
-          <Icon name="map-clock-outline" size={22} color="accent" />
-          <View className="flex-1">
-            <AppText variant="label" color="accent">
-              Use {formatTimezoneName(suggestion)} time
-            </AppText>
-            <AppText variant="caption" color="secondary">
-              These coordinates seem to be in that zone.
-            </AppText>
-          </View>
-        </Touchable>
-      )}
     </Field>
   );
 };

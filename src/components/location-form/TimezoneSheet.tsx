@@ -77,7 +77,7 @@ export const TimezoneSheet = ({
                 color="secondary"
                 className="px-gutter pb-2"
               >
-                Summer time is added to these offsets.
+                Daylight saving is applied automatically.
               </AppText>
             ) : null
           }
