@@ -9,8 +9,8 @@ const MAX_FONT_SCALE = 1.3;
 
 const FONT_STYLE = {
   color: colors.primary,
-  fontFamily: fontFamilies.medium,
-
+  // The iOS control calls UIFont's fontWithName, which needs the PostScript name and ignores expo-font's alias.
+  fontFamily: Platform.OS === 'ios' ? 'Inter-Medium' : fontFamilies.medium,
   fontWeight: 'normal',
 } as const;
 
@@ -27,9 +27,8 @@ interface SegmentedChoiceProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   minWidth: number;
-  /** Fills the rest of its row. */
+  /** Widens with the text size, and fills the rest of its row. */
   canGrow?: boolean;
-  isEnabled?: boolean;
 }
 
 export const SegmentedChoice = <Value,>({
@@ -39,14 +38,14 @@ export const SegmentedChoice = <Value,>({
   onChange,
   minWidth,
   canGrow = false,
-  isEnabled = true,
 }: SegmentedChoiceProps<Value>): ReactElement => {
   const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   // The library's text ignores the system text size on iOS, and follows it without a limit on Android.
   const appliedScale = Platform.OS === 'android' ? fontScale : 1;
   const fontStyle = {
     ...FONT_STYLE,
-    fontSize: (FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE)) / appliedScale,
+    fontSize: (FONT_SIZE * textScale) / appliedScale,
   };
 
   return (
@@ -61,7 +60,6 @@ export const SegmentedChoice = <Value,>({
       onChange={({ nativeEvent }) =>
         onChange(segments[nativeEvent.selectedSegmentIndex]!.value)
       }
-      enabled={isEnabled}
       appearance="dark"
       backgroundColor={colors.border}
       tintColor={colors.muted}
@@ -69,7 +67,8 @@ export const SegmentedChoice = <Value,>({
       activeFontStyle={fontStyle}
       sliderStyle={{ borderRadius: 10 }}
       style={{
-        width: minWidth,
+        width: canGrow ? minWidth * textScale : minWidth,
+        maxWidth: '100%',
         flexGrow: canGrow ? 1 : 0,
         height: MIN_TOUCH_TARGET,
         borderRadius: 12,

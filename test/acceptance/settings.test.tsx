@@ -36,6 +36,13 @@ describe('Settings', () => {
     expect(readStoredSettings(services).locationSource).toBe('gps');
   });
 
+  it('names GPS as the source when nothing is saved', async () => {
+    await renderApp('/settings');
+
+    expect(screen.getByText('GPS')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Default source')).toBeNull();
+  });
+
   it('offers to add a default location when nothing is saved', async () => {
     await renderApp('/settings');
     await pressButton('Add a place');

@@ -39,17 +39,20 @@ export const LocationSettings = (): ReactElement => {
   return (
     <RowCard>
       <SettingRow label="Default source">
-        <SegmentedChoice
-          label="Default source"
-          segments={SOURCES}
-          value={source}
-          onChange={(value) =>
-            value === 'gps' ? selectGpsSource() : selectSavedSource()
-          }
-          isEnabled={hasLocations}
-          minWidth={196}
-          canGrow
-        />
+        {hasLocations ? (
+          <SegmentedChoice
+            label="Default source"
+            segments={SOURCES}
+            value={source}
+            onChange={(value) =>
+              value === 'gps' ? selectGpsSource() : selectSavedSource()
+            }
+            minWidth={196}
+            canGrow
+          />
+        ) : (
+          <AppText color="secondary">GPS</AppText>
+        )}
       </SettingRow>
       {hasLocations ? (
         <Touchable
