@@ -4,6 +4,7 @@ import {
   fillForm,
   getButton,
   getLocationRow,
+  openPicker,
   swipeRow,
 } from './support/locations';
 import { getVisibleText, openScenario } from './support/scenarios';
@@ -54,6 +55,26 @@ test('a place survives add, edit, star, swipe, Undo and reload', async ({
     await page.reload();
     await expect(getButton(page, 'Base camp is the default')).toBeVisible();
   });
+});
+
+test('a double tap on Save does not reach the tab bar', async ({ page }) => {
+  await openScenario(page, 'locations');
+  await getButton(page, 'Add').click();
+  await fillForm(page, { Name: 'Camp', Latitude: '54.19, -2.09' });
+
+  await getButton(page, 'Save').dblclick({ delay: 50 });
+
+  await expect(getLocationRow(page, 'Camp')).toBeVisible();
+  await expect(page).toHaveURL(/\/locations/);
+});
+
+test('the time zone offer is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openScenario(page, 'form');
+
+  await fillForm(page, { Latitude: '68.09, 13.23' });
+
+  await expect(getButton(page, 'Use Oslo time')).toBeInViewport({ ratio: 1 });
 });
 
 test('swiping a row closes the row that was open', async ({ page }) => {
@@ -130,7 +151,7 @@ test('the toast stays above the Save button', async ({ page }) => {
 });
 
 test('a drag down the header closes the picker', async ({ page }) => {
-  await openScenario(page, 'picker');
+  await openPicker(page, 'locations');
   const heading = page.getByRole('heading', { name: 'Choose a place' });
   await heading.hover();
 

@@ -69,12 +69,6 @@ export const LOCATION_SCENARIOS: Scenario[] = [
     ['form-edit', STARRED_HOME, 'Edit place'],
     ['form-not-found', {}, 'Place not found'],
   ]),
-  ...createScenarios('/location-picker', [
-    ['picker', STARRED_HOME, 'Blue Mountains'],
-    ['picker-denied', DENIED, 'Location access is off'],
-    ['picker-long-name', STARRED_LONG_NAME, 'Blue Mountains'],
-    ['picker-full', FULL_LIST, 'Site 1'],
-  ]),
 ];
 
 export const SETTINGS_SCENARIOS = createScenarios('/settings', [

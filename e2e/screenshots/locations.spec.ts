@@ -1,4 +1,9 @@
-import { fillForm, getButton, swipeRow } from '../support/locations';
+import {
+  fillForm,
+  getButton,
+  openPicker,
+  swipeRow,
+} from '../support/locations';
 import { getVisibleText, openScenario } from '../support/scenarios';
 import { captureState } from '../support/screenshots';
 
@@ -52,12 +57,9 @@ captureAfter('form-errors', 'form', async (page) => {
   await getButton(page, 'Save').click();
 });
 
-captureAfter('form-suggestion', 'form', async (page) => {
-  await fillForm(page, { Name: 'Sani Pass', Latitude: '29°35′S 29°17′E' });
-  await getButton(page, 'Use Maseru time')
-    .or(getButton(page, 'Use Johannesburg time'))
-    .scrollIntoViewIfNeeded();
-});
+captureAfter('form-suggestion', 'form', (page) =>
+  fillForm(page, { Name: 'Sani Pass', Latitude: '29°35′S 29°17′E' }),
+);
 
 captureAfter('form-position-waiting', 'form-no-fix', (page) =>
   getButton(page, 'Use current position').click(),
@@ -87,9 +89,19 @@ captureAfter('form-timezones-search', 'form', async (page) => {
   await page.getByLabel('Search time zones').fill('australia');
 });
 
-captureAfter('picker-no-match', 'picker-full', (page) =>
-  page.getByLabel('Search places').fill('Atlantis'),
-);
+for (const [name, scenarioId] of [
+  ['picker', 'locations'],
+  ['picker-denied', 'locations-denied'],
+  ['picker-long-name', 'locations-stale-fix'],
+  ['picker-full', 'locations-full'],
+]) {
+  captureState(name, (page) => openPicker(page, scenarioId));
+}
+
+captureState('picker-no-match', async (page) => {
+  await openPicker(page, 'locations-full');
+  await page.getByLabel('Search places').fill('Atlantis');
+});
 
 captureAfter('settings-default-place', 'settings', (page) =>
   getButton(page, 'Default place: Home').click(),

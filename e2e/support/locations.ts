@@ -1,3 +1,5 @@
+import { openScenario } from './scenarios';
+
 export const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
@@ -19,4 +21,11 @@ export const swipeRow = async (page, name) => {
   await page.mouse.down();
   await page.mouse.move(x + width - 150, y + 12, { steps: 12 });
   await page.mouse.up();
+};
+
+/** Opens the scenario, then the picker from the Finder's location chip. */
+export const openPicker = async (page, scenarioId) => {
+  await openScenario(page, scenarioId);
+  await page.getByRole('tab', { name: 'Finder' }).click();
+  await page.getByRole('button', { name: /^Location:/ }).click();
 };

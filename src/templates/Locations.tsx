@@ -66,7 +66,7 @@ export const Locations = (): ReactElement => {
             {header}
             <EmptyState
               title="No saved places yet."
-              message="Add home or a campsite to see the moon and sun there, even offline."
+              message={'Add home or a campsite\nto see its moon and sun.'}
             >
               {!isAddPinned && addButton}
             </EmptyState>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { IconButton } from '@/components/IconButton';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { RowCard } from '@/components/RowCard';
@@ -52,6 +53,7 @@ export const Settings = (): ReactElement => {
         <SectionTitle title="About" />
         <AboutCard />
       </ScrollView>
+      <DoubleTapShield />
     </Screen>
   );
 };
