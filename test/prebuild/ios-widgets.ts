@@ -47,6 +47,18 @@ export const describeIosWidgets = (getOutput: () => PrebuildOutput) =>
       });
     });
 
+    it.each([
+      'ios/Moonvane/PrivacyInfo.xcprivacy',
+      'targets/widget/PrivacyInfo.xcprivacy',
+    ])('declares its use of the app group’s defaults in %s', (relativePath) => {
+      const manifest = plist.parse(readText(relativePath));
+
+      expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        NSPrivacyAccessedAPITypeReasons: expect.arrayContaining(['1C8F.1']),
+      });
+    });
+
     it('reads the key and the app group that the app writes', () => {
       const source = readText('targets/widget/SnapshotStore.swift');
 
