@@ -75,6 +75,16 @@ describe('the headless task', () => {
     expect(getDrawnWidget().svg).toContain('viewBox="0 0 110 110"');
   });
 
+  it('selects each font by its file alone, which avoids synthetic bold', async () => {
+    const { runTask } = await setUpPublished();
+
+    await runTask('MoonMedium');
+
+    const treeJson = JSON.stringify(nativeModule.drawWidgetById.mock.calls);
+    expect(treeJson).toContain('Inter_600SemiBold');
+    expect(treeJson).not.toContain('fontWeight');
+  });
+
   it('keeps the location name out of the SVG', async () => {
     const name = 'Bed & <Breakfast>';
     const { runTask } = await setUpPublished({}, { name });
@@ -121,6 +131,13 @@ describe('the headless task', () => {
       await runTask('SunMedium');
 
       expect(getDrawnWidget().texts).toContain('Sunset 16:55');
+    });
+
+    it('does not start the GPS receiver', async () => {
+      const { services, runTask } = await setUpTravel('granted');
+
+      await runTask('SunMedium');
+
       expect(services.locationSource.fixRequestCount).toBe(0);
     });
 

@@ -50,6 +50,7 @@ export const describeEventTime = (
     const date = formatDayAndMonth(displayedMs, timezone);
     return { text, suffix: period, date, spokenText: `${time} on ${date}` };
   }
+  // formatDayOffset also returns '' for 0, but only after two time zone lookups.
   const dayMarker =
     dayOffset === 0 ? '' : formatDayOffset(displayedMs, referenceMs, timezone);
   return {

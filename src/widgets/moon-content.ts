@@ -97,7 +97,7 @@ const buildMoonContent = (
     accessibilityLabel: buildAccessibilityLabel(
       [
         `${phaseName}, ${litText}`,
-        `${horizonAngle} ${isUp ? 'above' : 'below'} the horizon, at ${formatAzimuth(azimuthDeg)} ${formatCompassPointName(azimuthDeg)}`,
+        `${horizonAngle} ${isUp ? 'above' : 'below'} the horizon, at ${formatAzimuth(azimuthDeg)} ${formatCompassPointName(Math.round(azimuthDeg))}`,
         `Moonrise ${rise.spokenText}`,
         `Moonset ${set.spokenText}`,
       ],
@@ -106,7 +106,7 @@ const buildMoonContent = (
     phaseName,
     illuminationText,
     litText,
-    subtitle: `${litText} · ${caption.locationLabel}`,
+    subtitle: `${litText} · ${caption.shortLocationLabel}`,
     positionText: `${heightText} · ${bearing}`,
     altitudeText: `${isUp ? RISE_ARROW : SET_ARROW}${horizonAngle}`,
     azimuthText: formatAzimuth(azimuthDeg),

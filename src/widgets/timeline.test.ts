@@ -28,18 +28,26 @@ describe('buildWidgetTimeline', () => {
     );
   });
 
+  it.each([7, 25, 72])(
+    'shows current values from a snapshot %d h old',
+    (ageHours) => {
+      const { moon, sun } = getFirstContent(
+        createAgedSnapshot(ageHours),
+        nowMs,
+      );
+
+      expect(moon.positionText).toBe('55° up · 136° SE');
+      expect(sun.dayLengthText).toBe('8 h 26 m');
+    },
+  );
+
   it.each([
     [7, undefined],
     [25, 'Updated 1 day ago'],
     [72, 'Updated 3 days ago'],
-  ])('shows current values from a snapshot %d h old', (ageHours, ageText) => {
-    const { moon, sun, caption } = getFirstContent(
-      createAgedSnapshot(ageHours),
-      nowMs,
-    );
+  ])('shows the age of a snapshot %d h old as %s', (ageHours, ageText) => {
+    const { caption } = getFirstContent(createAgedSnapshot(ageHours), nowMs);
 
-    expect(moon.positionText).toBe('55° up · 136° SE');
-    expect(sun.dayLengthText).toBe('8 h 26 m');
     expect(caption.ageText).toBe(ageText);
   });
 
@@ -49,11 +57,16 @@ describe('buildWidgetTimeline', () => {
     expect(entries.findIndex(({ content }) => content.caption.ageText)).toBe(5);
   });
 
-  it('includes the age in the inline texts and accessibility labels', () => {
+  it('includes the age in the inline texts', () => {
     const { moon, sun } = getFirstContent(createAgedSnapshot(72), nowMs);
 
     expect(moon.inlineText).toBe('70% · 55° up · data 3d old');
     expect(sun.inlineText).toBe('Sunrise 07:56 +1 · data 3d old');
+  });
+
+  it('includes the age in the accessibility label', () => {
+    const { moon } = getFirstContent(createAgedSnapshot(72), nowMs);
+
     expect(moon.accessibilityLabel).toMatch(/Updated 3 days ago$/);
   });
 

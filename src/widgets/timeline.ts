@@ -13,7 +13,7 @@ import { createMoonContentBuilder } from './moon-content';
 import type { StoredSnapshot } from './snapshot';
 import { createSunContentBuilder } from './sun-content';
 
-export const ENTRY_INTERVAL_MS = 15 * MINUTE_MS;
+const ENTRY_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Six hours, including both ends. */
 const ENTRY_COUNT = 25;

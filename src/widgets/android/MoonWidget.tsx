@@ -76,12 +76,7 @@ const buildDetails = ({ content, layout }: MoonWidgetProps): MeasuredPart => {
           fontSize={headingSize}
           maxWidth={contentWidth}
         />
-        {isTall && (
-          <SecondaryLine
-            text={`${moon.litText} · ${caption.shortLocationLabel}`}
-            fontSize={bodySize}
-          />
-        )}
+        {isTall && <SecondaryLine text={moon.subtitle} fontSize={bodySize} />}
         <FlexWidget style={{ paddingVertical: gap }}>
           <SecondaryLine
             text={moon.positionText}

@@ -22,7 +22,10 @@ import { WidgetFrame } from './WidgetFrame';
 /** At scale 1: keeps the marker clear of the text above and below the arc. */
 const ARC_MARGIN = 9;
 const MIN_ARC_HEIGHT = 10;
-const MAX_ARC_ASPECT_RATIO = 0.8;
+
+/** In a tall widget these keep a short day's arc from becoming a spike. */
+const MAX_ARC_HEIGHT_RATIO = 0.72;
+const MAX_ARC_ASPECT_RATIO = 0.65;
 
 interface SunWidgetProps {
   content: WidgetContent;
@@ -141,6 +144,7 @@ export const SunWidget = (props: SunWidgetProps): ReactElement => {
   const freeHeight = contentHeight - header.height - age.height - footer.height;
   const arcHeight = Math.min(
     Math.max(freeHeight - 2 * ARC_MARGIN * scale, MIN_ARC_HEIGHT * scale),
+    freeHeight * MAX_ARC_HEIGHT_RATIO,
     contentWidth * MAX_ARC_ASPECT_RATIO,
   );
   const arcTop =

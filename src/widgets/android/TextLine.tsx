@@ -10,12 +10,6 @@ import { type ColorName, colors, fontFamilies } from '@/theme';
 import type { WidgetValue } from '../model';
 import { estimateWidthEm, FONT_PADDING_EM } from './text-metrics';
 
-const FONT_WEIGHTS = {
-  regular: '400',
-  medium: '500',
-  semibold: '600',
-} as const;
-
 export interface TextSpan {
   text: string;
   color?: ColorName;
@@ -24,13 +18,13 @@ export interface TextSpan {
   sizeRatio?: number;
 }
 
+/** Each weight is a font file. With a fontWeight of 500 or more, the library adds synthetic bold before Android 9. */
 export const getTextStyle = (
   { color = 'primary', weight = 'regular', sizeRatio = 1 }: Partial<TextSpan>,
   fontSize: number,
 ): TextWidgetStyle => ({
   color: colors[color],
   fontFamily: fontFamilies[weight],
-  fontWeight: FONT_WEIGHTS[weight],
   fontSize: fontSize * sizeRatio,
 });
 
