@@ -14,25 +14,31 @@ export const refreshDeviceState = async (services: Services): Promise<void> => {
   await refreshGps(services);
 };
 
-/** Resolves when the first screen can render. It does not wait for a fix. */
-export const startApp = async (services: Services): Promise<void> => {
-  await loadStoredState(services);
-  await refreshDeviceState(services);
-};
-
 export const enterBackground = ({ clock }: Services): void => {
   useDeviceStore.setState({ backgroundStartMs: clock.getNowMs() });
 };
 
-export const enterForeground = async (services: Services): Promise<void> => {
+const leaveBackground = ({ clock }: Services): void => {
   const { backgroundStartMs } = useDeviceStore.getState();
   if (
     backgroundStartMs !== null &&
-    services.clock.getNowMs() - backgroundStartMs >= VIEW_RESET_TIMEOUT_MS
+    clock.getNowMs() - backgroundStartMs >= VIEW_RESET_TIMEOUT_MS
   ) {
     resetView();
   }
   useDeviceStore.setState({ backgroundStartMs: null });
+};
+
+export const enterForeground = async (services: Services): Promise<void> => {
+  leaveBackground(services);
   void synchronizeStorage();
+  await refreshDeviceState(services);
+};
+
+/** Resolves when the first screen can render. It does not wait for a fix. */
+export const startApp = async (services: Services): Promise<void> => {
+  // The stores outlive the root layout, which Android unmounts with its activity in the background.
+  leaveBackground(services);
+  await loadStoredState(services);
   await refreshDeviceState(services);
 };

@@ -9,6 +9,7 @@ import {
 import {
   advanceTime,
   getAppStateListenerCount,
+  mountApp,
   openTab,
   pressButton,
   setAppState,
@@ -49,6 +50,16 @@ describe('Finder resources', () => {
     await advanceFrames(1000);
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('runs the sensors when the app remounts after leaving for the background', async () => {
+    const { services, unmount } = await renderFinder();
+    await setAppState('background');
+    unmount();
+
+    await mountApp('/', services);
+
+    expect(services.orientationSource.subscriberCount).toBe(1);
   });
 
   it('has one subscription after fast tab switching', async () => {

@@ -1,6 +1,7 @@
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { pressButton, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const createFreshInstall = (promptResult = 'granted') => ({
   gps: { foreground: 'undetermined', promptResult },
@@ -61,6 +62,15 @@ describe('first launch', () => {
       expect(getPathname()).toBe('/locations');
     },
   );
+
+  it('leaves no welcome screen in the back stack', async () => {
+    await renderApp('/', createFreshInstall());
+
+    await pressButton('Use my location');
+    await pressButton('Not now');
+
+    expect(router.canGoBack()).toBe(false);
+  });
 
   it('does not appear after a restart', async () => {
     const { services, unmount } = await renderApp('/', createFreshInstall());

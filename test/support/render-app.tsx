@@ -34,6 +34,20 @@ export const openTab = async (name) => {
   await advanceTime(0);
 };
 
+/** Mounts the real routes on the current stores, as a new Android activity in a running process would. */
+export const mountApp = async (url, services, onCommit = () => {}) => {
+  const { getPathname, unmount } = renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onCommit}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </Profiler>
+    ),
+  });
+  await advanceTime(0);
+  return { services, getPathname, unmount };
+};
+
 /**
  * Starts the real routes on fake services, as a new process would.
  * options are FakeServicesOptions; pass services instead to restart on the same storage.
@@ -51,14 +65,5 @@ export const renderApp = async (url = '/', options = {}) => {
     });
 
   const services = options.services ?? createFakeServices(options);
-  const { getPathname, unmount } = renderRouter('./app', {
-    initialUrl: url,
-    wrapper: ({ children }) => (
-      <Profiler id="app" onRender={() => options.onCommit?.()}>
-        <ServicesContext value={services}>{children}</ServicesContext>
-      </Profiler>
-    ),
-  });
-  await advanceTime(0);
-  return { services, getPathname, unmount };
+  return mountApp(url, services, options.onCommit);
 };
