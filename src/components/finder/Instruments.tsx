@@ -41,9 +41,10 @@ export const Instruments = ({
       aria-hidden
       onLayout={handleLayout}
       // It takes nearly all free height until the width limits the dial.
+      // Yoga ignores flexBasis inside a ScrollView, so minHeight sets the smallest dial.
       style={{
         flexGrow: 100,
-        flexBasis: MIN_DIAL_SIZE + 2 * VERTICAL_PADDING,
+        minHeight: MIN_DIAL_SIZE + 2 * VERTICAL_PADDING,
         maxHeight: maxDialSize + 2 * VERTICAL_PADDING,
       }}
     >
