@@ -19,7 +19,7 @@ import { Screen } from './Screen';
 const PROMPTS = {
   locating: {
     title: 'Finding your location',
-    message: 'GPS needs no signal. It is quickest under open sky.',
+    message: 'GPS needs no phone signal. It is quickest under open sky.',
     gpsLabel: 'Locating…',
   },
   available: {

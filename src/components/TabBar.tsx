@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useFinderStore } from '@/stores/finder.store';
 
@@ -27,7 +27,10 @@ export const TabBar = ({
 
   return (
     <View
-      role="tablist"
+      // iOS derives no trait from the tablist and tab roles.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      // Flattening would move the tabs out of the view that has the role.
+      collapsable={false}
       className={`flex-row border-t border-white/[0.07] ${isOnTarget ? 'bg-target-edge' : 'bg-bar'}`}
       style={{ paddingBottom: insets.bottom }}
     >

@@ -1,6 +1,7 @@
 import { SAMPLE_INTERVAL_MS } from '@test/fakes/fake-orientation-source';
 import { HOME } from '@test/fakes/sample-locations';
 import {
+  advanceFrames,
   getBackdropOpacity,
   getInstrument,
   getRotationDeg,
@@ -46,6 +47,30 @@ describe('aiming the Finder', () => {
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'On target',
+    );
+  });
+
+  it('announces no instruction while left and right alternate behind the user', async () => {
+    const { services } = await renderFinder();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    for (const offsetDeg of [-5, 5, -5, 5, -5, 5]) {
+      services.orientationSource.update({
+        headingDeg: MOON_POSE.headingDeg + 180 + offsetDeg,
+      });
+      await advanceFrames(400);
+    }
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it('announces an instruction that persists', async () => {
+    const { services } = await renderFinder();
+
+    await movePhone(services, { headingDeg: MOON_POSE.headingDeg + 40 });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Turn left',
     );
   });
 

@@ -9,6 +9,9 @@ import { useFinderStore } from '@/stores/finder.store';
 
 import { AppText } from '../AppText';
 
+/** With the moon behind the user, hand tremor alternates "Turn left" and "Turn right". */
+const ANNOUNCEMENT_DEBOUNCE_MS = 700;
+
 interface GuidanceTextProps {
   sky: FinderSky;
 }
@@ -27,8 +30,13 @@ export const GuidanceText = ({ sky }: GuidanceTextProps): ReactElement => {
 
   const announcement = isScreenActive && reading ? title : null;
   useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+    if (!announcement) return undefined;
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(announcement),
+      isOnTarget ? 0 : ANNOUNCEMENT_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [announcement, isOnTarget]);
 
   const titleVariant = isCompact ? 'title' : 'display';
   return (

@@ -23,7 +23,8 @@ export const HorizonBanner = ({
     <Banner
       icon="weather-night"
       iconColor="twilight"
-      message={`Moon is below the horizon${rise}`}
+      // A no-break space keeps AM or PM on the line of its time.
+      message={`Moon is below the horizon${rise.replace(/ (?=[AP]M)/, '\u00a0')}`}
     />
   );
 };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatBearing } from '@/helpers/format-angle';
 import type { FinderSky } from '@/hooks/use-finder-sky';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useFinderStore } from '@/stores/finder.store';
 import { selectIsLocating, useGpsStore } from '@/stores/gps.store';
 
@@ -53,16 +53,16 @@ const SourceChip = ({ sky }: StatusChipsProps): ReactElement => {
 const HeadingChip = ({ sky }: StatusChipsProps): ReactElement => {
   const headingDeg = useFinderStore((state) => state.reading?.headingDeg);
   const needsCalibration = useFinderStore((state) => state.needsCalibration);
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const isTrueNorth = sky.declinationDeg !== null;
   const bearing =
     headingDeg === undefined ? '' : `${formatBearing(headingDeg)} · `;
   const reference = isTrueNorth ? 'True' : 'Magnetic';
   return (
     <StatusChip
-      label={`${bearing}${reference}${isCompact ? '' : ' north'}`}
+      label={`${bearing}${reference}${isNarrow && bearing ? '' : ' north'}`}
       isReliable={isTrueNorth && !needsCalibration}
-      className={isCompact ? 'min-w-[138px]' : 'min-w-[172px]'}
+      className={isNarrow ? 'min-w-[138px]' : 'min-w-[172px]'}
     />
   );
 };
