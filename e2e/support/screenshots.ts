@@ -11,7 +11,8 @@ const PHONES = [
 /** Browsers have no system text size, so this scales each text node as a phone would. */
 const scaleText = (page) =>
   page.evaluate((scale) => {
-    [...document.querySelectorAll('#phone [dir=auto], #phone input')]
+    const selector = '#phone :is([dir=auto], [dir=auto] span, input)';
+    [...document.querySelectorAll(selector)]
       .filter((element) => element.getAttribute('aria-hidden') !== 'true')
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);

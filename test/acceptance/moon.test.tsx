@@ -1,11 +1,7 @@
 import { createLocationFixture } from '@test/fakes/sample-locations';
 import { SKY_LOCATIONS } from '@test/fakes/sky-locations';
 import { advanceTime, pressButton, renderApp } from '@test/support/render-app';
-import {
-  getLabeledValue,
-  ignoreMagneticModelWarning,
-  renderAtLocation,
-} from '@test/support/sky-screens';
+import { getLabeledValue, renderAtLocation } from '@test/support/sky-screens';
 import { act, screen } from '@testing-library/react-native';
 import {
   Body,
@@ -45,8 +41,6 @@ const getBrightLimbDirectionDeg = () => {
   });
   return normalizeDeg(parseFloat(disc.props.style.transform[0].rotate));
 };
-
-beforeAll(ignoreMagneticModelWarning);
 
 describe('Moon screen', () => {
   it('acceptance check 3: Saved place "Test" at 51.48, 0.0, in UTC, airplane mode.', async () => {

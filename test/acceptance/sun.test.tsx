@@ -4,11 +4,7 @@ import {
   SKY_LOCATIONS,
 } from '@test/fakes/sky-locations';
 import { advanceTime, renderApp } from '@test/support/render-app';
-import {
-  getLabeledValue,
-  ignoreMagneticModelWarning,
-  renderAtLocation,
-} from '@test/support/sky-screens';
+import { getLabeledValue, renderAtLocation } from '@test/support/sky-screens';
 import { act, screen } from '@testing-library/react-native';
 import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -25,8 +21,6 @@ const TEST_LOCATION = createLocationFixture('Test', {
 });
 
 const getEventTime = (name) => getLabeledValue(name).split(',')[0];
-
-beforeAll(ignoreMagneticModelWarning);
 
 describe('Sun screen', () => {
   it('acceptance check 4: Same place.', async () => {

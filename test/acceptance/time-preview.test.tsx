@@ -13,7 +13,6 @@ import {
   dragChart,
   getChart,
   getLabeledValue,
-  ignoreMagneticModelWarning,
   layOutChart,
   renderAtLocation,
 } from '@test/support/sky-screens';
@@ -27,7 +26,6 @@ const { greenwich, newYork } = SKY_LOCATIONS;
 
 const getPicker = () => screen.getByTestId('date-time-picker');
 
-beforeEach(ignoreMagneticModelWarning);
 afterEach(() => jest.restoreAllMocks());
 
 describe('time stepper', () => {

@@ -55,14 +55,12 @@ export const createFakeServices = ({
   stored = {},
 }: FakeServicesOptions = {}): FakeServices => {
   const clock = new FakeClock(Date.parse(time));
-  const declinationDeg = computeDeclinationDeg(
-    gps?.coordinates ?? GREENWICH,
-    clock.getNowMs(),
-  );
+  const getDeclinationDeg = (): number =>
+    computeDeclinationDeg(gps?.coordinates ?? GREENWICH, clock.getNowMs()) ?? 0;
   return {
     clock,
     locationSource: new FakeLocationSource(clock, gps),
-    orientationSource: new FakeOrientationSource(declinationDeg ?? 0, compass),
+    orientationSource: new FakeOrientationSource(getDeclinationDeg, compass),
     haptics: new FakeHaptics(),
     storage: new FakeStorage(createStorageItems(stored)),
     deviceSettings: new FakeDeviceSettings(device),

@@ -35,13 +35,13 @@ export const createOrientationSample = (
 export class FakeOrientationSource implements OrientationSource {
   options: FakeCompassOptions;
   subscriberCount = 0;
-  private readonly declinationDeg: number;
+  private readonly getDeclinationDeg: () => number;
 
   constructor(
-    declinationDeg: number,
+    getDeclinationDeg: () => number,
     options: Partial<FakeCompassOptions> = {},
   ) {
-    this.declinationDeg = declinationDeg;
+    this.getDeclinationDeg = getDeclinationDeg;
     this.options = {
       headingDeg: 94,
       pitchDeg: 31,
@@ -57,6 +57,7 @@ export class FakeOrientationSource implements OrientationSource {
   }
 
   subscribe(listener: OrientationListener): () => void {
+    const declinationDeg = this.getDeclinationDeg();
     let reportedAccuracyDeg: number | null = null;
     const timer = setInterval(() => {
       const { status, accuracyDeg } = this.options;
@@ -69,7 +70,7 @@ export class FakeOrientationSource implements OrientationSource {
         reportedAccuracyDeg = accuracyDeg;
         listener.onAccuracyChange(accuracyDeg);
       }
-      listener.onSample(this.createSample());
+      listener.onSample(this.createSample(declinationDeg));
     }, SAMPLE_INTERVAL_MS);
 
     this.subscriberCount += 1;
@@ -79,10 +80,10 @@ export class FakeOrientationSource implements OrientationSource {
     };
   }
 
-  private createSample(): OrientationSample {
+  private createSample(declinationDeg: number): OrientationSample {
     const { headingDeg, pitchDeg, isScreenDown } = this.options;
     const sample = createOrientationSample(
-      headingDeg - this.declinationDeg,
+      headingDeg - declinationDeg,
       pitchDeg,
       Date.now(),
     );

@@ -42,12 +42,3 @@ export const dragChart = (body, fractions) =>
       })),
     );
   });
-
-/** The fake compass reads the magnetic model, which warns about dates outside 2025 to 2030. */
-export const ignoreMagneticModelWarning = () => {
-  const { warn } = console;
-  const spy = jest.spyOn(console, 'warn');
-  spy.mockImplementation((message, ...details) => {
-    if (!String(message).startsWith('magvar:')) warn(message, ...details);
-  });
-};
