@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getFixAgeMs, isFixFresh } from '@/helpers/active-location';
@@ -37,10 +37,10 @@ interface LocationHeaderProps {
 }
 
 /** The location chip and the settings button, shared by Finder, Moon and Sun. */
-export const LocationHeader = ({
+export const LocationHeader = memo(function LocationHeader({
   location,
   iconColor,
-}: LocationHeaderProps): ReactElement => {
+}: LocationHeaderProps): ReactElement {
   const { label, icon, color } = describeLocation(location, useNow(MINUTE_MS));
   return (
     <View className="flex-row items-center justify-between gap-2 px-gutter py-2">
@@ -59,4 +59,4 @@ export const LocationHeader = ({
       <SettingsButton color={iconColor} />
     </View>
   );
-};
+});

@@ -50,14 +50,23 @@ describe('buildMoonDayView', () => {
 
 describe('buildMoonView', () => {
   it.each([
-    ['11:04:59', 'rises in 1 min', false],
-    ['11:05:30', 'rises now', false],
-    ['11:06:00', 'sets in 16 h 59 m', true],
-  ])('at %s reads "%s" with isUp %p', (time, countdown, isUp) => {
-    expect(buildGreenwichView(`2027-01-17T${time}`)).toMatchObject({
-      summary: expect.stringContaining(countdown),
-      isUp,
-    });
+    ['11:04:59', 'rises in 1 min'],
+    ['11:05:30', 'rises now'],
+    ['11:06:00', 'sets in 16 h 59 m'],
+  ])('at %s counts down with "%s"', (time, expected) => {
+    expect(buildGreenwichView(`2027-01-17T${time}`).summary).toContain(
+      expected,
+    );
+  });
+
+  it.each([
+    ['11:05:30', 'Below'],
+    ['11:06:00', 'On'],
+    ['11:10:00', 'Above'],
+  ])('at %s has the horizon relation "%s"', (time, expected) => {
+    expect(buildGreenwichView(`2027-01-17T${time}`).horizonRelation).toBe(
+      expected,
+    );
   });
 
   it('drops a phase from the list at its own time', () => {

@@ -52,13 +52,16 @@ export interface MoonDayView {
   phases: MoonPhaseView[];
 }
 
+export type HorizonRelation = 'Above' | 'On' | 'Below';
+
 export interface MoonView {
   position: MoonPosition;
   phaseName: PhaseName;
   /** "70% illuminated · sets in 10 h 25 m". */
   summary: string;
-  /** Follows the rounded event times, so it never contradicts the countdown. */
-  isUp: boolean;
+  horizonRelation: HorizonRelation;
+  /** The day's first events that are no longer upcoming. */
+  pastEventCount: number;
   nextPhases: MoonPhaseView[];
 }
 
@@ -102,15 +105,28 @@ export const buildMoonDayView = (
   };
 };
 
+/** The moon rises with its center below 0°, so near an event isUp and the sign of altitudeDeg disagree. */
+const getHorizonRelation = (
+  isUp: boolean,
+  altitudeDeg: number,
+): HorizonRelation => {
+  if (isUp && altitudeDeg > 0) return 'Above';
+  if (!isUp && altitudeDeg < 0) return 'Below';
+  return 'On';
+};
+
 /** Describes timeMs, which is within dayView's day, without an event search. */
 export const buildMoonView = (
   dayView: MoonDayView,
   timeMs: number,
 ): MoonView => {
   const position = computeMoonPosition(timeMs, dayView.coordinates);
-  const nextEvent =
-    dayView.events.find((event) => isUpcoming(event.timeMs, timeMs)) ??
-    dayView.eventAfterDay;
+  const pastEventCount = dayView.events.filter(
+    (event) => !isUpcoming(event.timeMs, timeMs),
+  ).length;
+  const nextEvent = dayView.events[pastEventCount] ?? dayView.eventAfterDay;
+  // It follows the rounded event times, so it never contradicts the countdown.
+  const isUp = nextEvent ? nextEvent.kind === 'moonset' : position.isUp;
   const illumination = `${Math.round(position.illuminationPct)}% illuminated`;
 
   return {
@@ -119,7 +135,8 @@ export const buildMoonView = (
     summary: nextEvent
       ? `${illumination} · ${EVENT_VERBS[nextEvent.kind]} ${formatCountdown(nextEvent.timeMs, timeMs)}`
       : illumination,
-    isUp: nextEvent ? nextEvent.kind === 'moonset' : position.isUp,
+    horizonRelation: getHorizonRelation(isUp, position.altitudeDeg),
+    pastEventCount,
     nextPhases: dayView.phases
       .filter((phase) => phase.timeMs > timeMs)
       .slice(0, PHASE_COUNT),

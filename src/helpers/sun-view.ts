@@ -134,20 +134,17 @@ export const buildSunDayView = (
 };
 
 /**
- * Returns the detail of row, or the time of nextEvent when that is another occurrence of
- * the row's kind: tomorrow's first light, or yesterday's sunset after midnight.
+ * Returns the time of nextEvent when that is another occurrence of the row's kind
+ * (tomorrow's first light, or yesterday's sunset after midnight), or else null.
  */
-export const getRowDetail = (
+export const formatNextOccurrence = (
   row: SunRow,
   nextEvent: SunEventView,
 ): string | null => {
   if (row.kind !== nextEvent.kind || row.timeMs === nextEvent.timeMs) {
-    return row.detail;
+    return null;
   }
-  if (!nextEvent.isTomorrow) return `Today ${nextEvent.time}`;
-  return row.text === nextEvent.time
-    ? 'Same tomorrow'
-    : `Tomorrow ${nextEvent.time}`;
+  return `${nextEvent.isTomorrow ? 'Tomorrow' : 'Today'} ${nextEvent.time}`;
 };
 
 const describeAltitude = ({ altitudeDeg }: SunPosition): string => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -26,8 +26,9 @@ import type { ActiveLocation } from '@/types/location';
 /** The stepper stays in view, so every card below it shows which time it describes. */
 const STICKY_INDICES = [2];
 
+/** At a height of 844, the whole chart is visible without scrolling. */
 const getDiscSize = (windowHeight: number): number =>
-  clamp(Math.round(windowHeight * 0.242), 150, 240);
+  clamp(Math.round(windowHeight * 0.22), 140, 240);
 
 interface MoonContentProps {
   location: ActiveLocation;
@@ -40,15 +41,22 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
   const scrollViewRef = useRef<ScrollView>(null);
   const time = useDisplayedTime(observer.timezone);
   const dayView = useDayView(buildMoonDayView, observer, time);
-  const { position, phaseName, summary, isUp, nextPhases } = buildMoonView(
-    dayView,
-    time.timeMs,
-  );
+  const {
+    position,
+    phaseName,
+    summary,
+    horizonRelation,
+    pastEventCount,
+    nextPhases,
+  } = buildMoonView(dayView, time.timeMs);
 
-  const previewPhase = (timeMs: number): void => {
-    setPreviewTime(timeMs);
-    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
-  };
+  const previewPhase = useCallback(
+    (timeMs: number): void => {
+      setPreviewTime(timeMs);
+      scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    },
+    [isMotionReduced],
+  );
 
   return (
     <Screen>
@@ -60,7 +68,7 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
         <View className="z-10">
           <LocationHeader location={location} />
         </View>
-        <View className="gap-3.5 pb-1 pt-1">
+        <View className="gap-3 pt-3">
           <View className="items-center">
             <MoonDisc
               size={getDiscSize(windowHeight)}
@@ -77,9 +85,12 @@ const MoonContent = ({ location }: MoonContentProps): ReactElement => {
           </View>
         </View>
         <View className="gap-2.5 px-gutter pb-gutter">
-          <PositionTiles position={position} isUp={isUp} />
+          <PositionTiles
+            position={position}
+            horizonRelation={horizonRelation}
+          />
           <Card className="px-4 py-3.5">
-            <MoonEvents dayView={dayView} timeMs={time.timeMs} />
+            <MoonEvents dayView={dayView} pastEventCount={pastEventCount} />
             <AltitudeChart
               body="moon"
               curve={dayView.curve}

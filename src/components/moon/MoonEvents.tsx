@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { MoonEventKind } from '@/astronomy';
 import { AppText } from '@/components/AppText';
 import { ClockText } from '@/components/sky/ClockText';
-import { isUpcoming } from '@/helpers/countdown';
 import type { MoonDayView } from '@/helpers/moon-view';
 import { MAX_DENSE_FONT_SCALE } from '@/theme';
 
 const EVENT_LABELS = { moonrise: 'Moonrise', moonset: 'Moonset' };
 const MISSING_TEXT = 'none today';
+/** The window width from which two of "12:20 AM 246° WSW" fit side by side. */
+const MIN_ONE_LINE_WIDTH = 390;
 
 interface EventColumnProps {
   kind: MoonEventKind;
@@ -26,13 +27,17 @@ const EventColumn = ({
   columnCount,
   children,
 }: EventColumnProps): ReactElement => {
+  const { width, fontScale } = useWindowDimensions();
+  const isOneLine =
+    columnCount === 2 && width / fontScale >= MIN_ONE_LINE_WIDTH;
   const innerAlignment =
     index === columnCount - 1 ? 'items-end' : 'items-center';
+  const alignment = index === 0 ? 'items-start' : innerAlignment;
   return (
     <View
       accessible
       aria-label={`${EVENT_LABELS[kind]}: ${description}`}
-      className={`grow gap-0.5 ${index === 0 ? 'items-start' : innerAlignment}`}
+      className={`grow gap-0.5 ${alignment}`}
     >
       <AppText
         variant="overline"
@@ -42,26 +47,32 @@ const EventColumn = ({
       >
         {EVENT_LABELS[kind]}
       </AppText>
-      {children}
+      <View
+        className={
+          isOneLine ? 'flex-row items-baseline gap-1.5' : `gap-0.5 ${alignment}`
+        }
+      >
+        {children}
+      </View>
     </View>
   );
 };
 
 interface MoonEventsProps {
   dayView: MoonDayView;
-  timeMs: number;
+  pastEventCount: number;
 }
 
 /** The day's moonrises and moonsets in time order, then the kinds that it lacks. */
-export const MoonEvents = ({
+export const MoonEvents = memo(function MoonEvents({
   dayView: { events, missingKinds },
-  timeMs,
-}: MoonEventsProps): ReactElement => {
+  pastEventCount,
+}: MoonEventsProps): ReactElement {
   const columnCount = events.length + missingKinds.length;
   return (
     <View className="flex-row flex-wrap gap-y-2">
       {events.map((event, index) => {
-        const isPast = !isUpcoming(event.timeMs, timeMs);
+        const isPast = index < pastEventCount;
         return (
           <EventColumn
             key={`${event.kind}-${event.timeMs}`}
@@ -105,4 +116,4 @@ export const MoonEvents = ({
       ))}
     </View>
   );
-};
+});

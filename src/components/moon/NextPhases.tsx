@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -17,6 +17,51 @@ const PHASE_LABELS = {
   full: 'Full',
   lastQuarter: 'Last quarter',
 };
+
+interface PhaseButtonProps {
+  phaseView: MoonPhaseView;
+  latitude: number;
+  isDisabled: boolean;
+  onSelect: (timeMs: number) => void;
+}
+
+/** Memoized: a drag renders it only when a phase passes. */
+const PhaseButton = memo(function PhaseButton({
+  phaseView: { phase, timeMs, date },
+  latitude,
+  isDisabled,
+  onSelect,
+}: PhaseButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={`${PHASE_LABELS[phase]}, ${date}`}
+      accessibilityHint="Preview this phase"
+      disabled={isDisabled}
+      onPress={() => onSelect(timeMs)}
+      className="flex-1 items-center"
+    >
+      <MoonDisc
+        size={DISC_SIZE}
+        appearance={getPrincipalPhaseAppearance(phase, latitude)}
+      />
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        className="mt-2"
+      >
+        {date}
+      </AppText>
+      <AppText
+        variant="chip"
+        color="secondary"
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        className="px-1 text-center"
+      >
+        {PHASE_LABELS[phase]}
+      </AppText>
+    </Touchable>
+  );
+});
 
 interface NextPhasesProps {
   phases: MoonPhaseView[];
@@ -42,36 +87,15 @@ export const NextPhases = ({
       Next phases
     </AppText>
     <View className="flex-row px-1.5">
-      {phases.map(({ phase, timeMs, date }, index) => (
-        <Touchable
+      {phases.map((phaseView, index) => (
+        <PhaseButton
           // A pressed phase leaves the list; an index key keeps the focus in its slot.
           key={index}
-          aria-label={`${PHASE_LABELS[phase]}, ${date}`}
-          accessibilityHint="Preview this phase"
-          disabled={timeMs > maximumMs}
-          onPress={() => onSelect(timeMs)}
-          className="flex-1 items-center"
-        >
-          <MoonDisc
-            size={DISC_SIZE}
-            appearance={getPrincipalPhaseAppearance(phase, latitude)}
-          />
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-            className="mt-2"
-          >
-            {date}
-          </AppText>
-          <AppText
-            variant="chip"
-            color="secondary"
-            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-            className="px-1 text-center"
-          >
-            {PHASE_LABELS[phase]}
-          </AppText>
-        </Touchable>
+          phaseView={phaseView}
+          latitude={latitude}
+          isDisabled={phaseView.timeMs > maximumMs}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   </Card>

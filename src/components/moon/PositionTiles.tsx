@@ -12,7 +12,8 @@ import {
   formatCompassPointName,
   formatDegrees,
 } from '@/helpers/format-angle';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import type { HorizonRelation } from '@/helpers/moon-view';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { MAX_DENSE_FONT_SCALE } from '@/theme';
 
 interface TileProps {
@@ -40,7 +41,7 @@ const Tile = ({ icon, label, value, caption }: TileProps): ReactElement => (
     </View>
     <AppText variant="value">{value}</AppText>
     <FittedText
-      variant="caption"
+      variant={useIsNarrow() ? 'chip' : 'caption'}
       color="secondary"
       // Inter's tabular figures also widen the hyphen.
       style={{ fontVariant: ['proportional-nums'] }}
@@ -50,37 +51,36 @@ const Tile = ({ icon, label, value, caption }: TileProps): ReactElement => (
   </Card>
 );
 
-/** "Southeast". A compact tile abbreviates the hyphenated names. */
-const formatDirection = (azimuthDeg: number, isCompact: boolean): string => {
+/** "Southeast". A narrow tile abbreviates the hyphenated names. */
+const formatDirection = (azimuthDeg: number, isNarrow: boolean): string => {
   const name = formatCompassPointName(azimuthDeg);
-  if (isCompact && name.includes('-')) return formatCompassPoint(azimuthDeg);
+  if (isNarrow && name.includes('-')) return formatCompassPoint(azimuthDeg);
   return name.charAt(0).toUpperCase() + name.slice(1);
 };
 
 interface PositionTilesProps {
   position: MoonPosition;
-  isUp: boolean;
+  horizonRelation: HorizonRelation;
 }
 
 export const PositionTiles = ({
   position,
-  isUp,
+  horizonRelation,
 }: PositionTilesProps): ReactElement => {
-  const isCompact = useIsCompact();
-  const horizonText = isCompact ? 'horizon' : 'the horizon';
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row gap-2.5">
       <Tile
         icon="angle-acute"
         label="Altitude"
         value={formatDegrees(position.altitudeDeg, 1)}
-        caption={`${isUp ? 'Above' : 'Below'} ${horizonText}`}
+        caption={`${horizonRelation} ${isNarrow ? 'horizon' : 'the horizon'}`}
       />
       <Tile
         icon="compass-outline"
         label="Azimuth"
         value={formatAzimuth(position.azimuthDeg, 1)}
-        caption={formatDirection(position.azimuthDeg, isCompact)}
+        caption={formatDirection(position.azimuthDeg, isNarrow)}
       />
     </View>
   );

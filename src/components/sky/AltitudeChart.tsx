@@ -93,7 +93,7 @@ export const AltitudeChart = ({
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={handleLayout}
-        className="gap-3 pt-5"
+        className="gap-2 pt-5"
       >
         <View className="pointer-events-none" style={{ height }}>
           {backdrop}

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { floorToMinute } from '@/helpers/time';
 import { buildStepperLabels } from '@/helpers/time-labels';
 import type { DisplayedTime } from '@/hooks/use-displayed-time';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useServices } from '@/hooks/use-services';
 import type { DateTimePickerProps } from '@/services/types';
 
@@ -24,6 +25,7 @@ interface TimeStepperProps {
 /** Sets the preview time. A preview changes colours and words but no size, so nothing moves during a drag. */
 export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
   const { DateTimePicker } = useServices();
+  const isNarrow = useIsNarrow();
   const [pickerMode, setPickerMode] = useState<PickerMode | null>(null);
   const { timeMs, nowMs, isPreview, format, limits } = time;
   const labels = buildStepperLabels(timeMs, nowMs, format);
@@ -77,10 +79,10 @@ export const TimeStepper = ({ time }: TimeStepperProps): ReactElement => {
           accessibilityHint="Return to the current time"
           disabled={!isPreview}
           onPress={() => setPreviewTime(null)}
-          className={`w-[17%] min-w-touch items-center justify-center rounded-full ${isPreview ? 'bg-accent' : 'bg-surface'}`}
+          className={`items-center justify-center rounded-full ${isNarrow ? 'w-touch' : 'w-[60px]'} ${isPreview ? 'bg-accent' : 'bg-surface'}`}
         >
           <AppText
-            variant="label"
+            variant={isNarrow ? 'chip' : 'label'}
             color={isPreview ? 'target-edge' : 'muted'}
             maxFontSizeMultiplier={MAX_STEPPER_FONT_SCALE}
           >

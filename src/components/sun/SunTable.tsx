@@ -6,7 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { RowCard } from '@/components/RowCard';
 import { ClockText } from '@/components/sky/ClockText';
 import {
-  getRowDetail,
+  formatNextOccurrence,
   type SunDayView,
   type SunEventView,
   type SunRow,
@@ -33,20 +33,23 @@ const EventRow = ({ row, nextEvent }: EventRowProps): ReactElement => {
   const { icon, color } = EVENT_STYLES[row.kind];
   const isNextKind = row.kind === nextEvent.kind;
   const isNextEvent = isNextKind && row.timeMs === nextEvent.timeMs;
-  const detail = getRowDetail(row, nextEvent);
-  const valueColor = row.timeMs === null ? 'secondary' : 'primary';
+  const nextOccurrence = formatNextOccurrence(row, nextEvent);
+  const valueColor =
+    row.timeMs === null || nextOccurrence ? 'secondary' : 'primary';
 
   return (
     <SunTableRow
       icon={icon}
       color={color}
       label={row.label}
-      detail={detail}
+      detail={row.detail}
+      note={nextOccurrence}
       isHighlighted={isNextKind}
       description={[
         row.text,
         row.dayOffset && `${row.dayOffset} day`,
-        detail,
+        row.detail,
+        nextOccurrence && `next: ${nextOccurrence}`,
         isNextEvent && 'next event',
       ]
         .filter(Boolean)
