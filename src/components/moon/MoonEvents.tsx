@@ -5,12 +5,14 @@ import type { MoonEventKind } from '@/astronomy';
 import { AppText } from '@/components/AppText';
 import { ClockText } from '@/components/sky/ClockText';
 import type { MoonDayView } from '@/helpers/moon-view';
+import { useSettingsStore } from '@/stores/settings.store';
 import { MAX_DENSE_FONT_SCALE } from '@/theme';
 
 const EVENT_LABELS = { moonrise: 'Moonrise', moonset: 'Moonset' };
 const MISSING_TEXT = 'none today';
-/** The window width from which two of "12:20 AM 246° WSW" fit side by side. */
-const MIN_ONE_LINE_WIDTH = 390;
+/** Window widths from which two events, each with its bearing beside its time, fit in a row. */
+const MIN_ONE_LINE_WIDTH_24H = 375;
+const MIN_ONE_LINE_WIDTH_12H = 430;
 
 interface EventColumnProps {
   kind: MoonEventKind;
@@ -28,8 +30,10 @@ const EventColumn = ({
   children,
 }: EventColumnProps): ReactElement => {
   const { width, fontScale } = useWindowDimensions();
-  const isOneLine =
-    columnCount === 2 && width / fontScale >= MIN_ONE_LINE_WIDTH;
+  const minWidth = useSettingsStore((state) =>
+    state.clock24h ? MIN_ONE_LINE_WIDTH_24H : MIN_ONE_LINE_WIDTH_12H,
+  );
+  const isOneLine = columnCount === 2 && width / fontScale >= minWidth;
   const innerAlignment =
     index === columnCount - 1 ? 'items-end' : 'items-center';
   const alignment = index === 0 ? 'items-start' : innerAlignment;
