@@ -39,6 +39,8 @@ export const useListScroll = <Item extends { id: string }>(
       });
     },
     onScroll: ({ nativeEvent }) => {
+      // The last event of a scroll can arrive after the list has collapsed, and then reports an offset of 0.
+      if (nativeEvent.layoutMeasurement.height === 0) return;
       offsetRef.current = nativeEvent.contentOffset.y;
     },
   };
