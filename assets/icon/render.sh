@@ -1,5 +1,6 @@
 #!/bin/sh
-# Renders the icons and the splash image into assets/images. Requires rsvg-convert and ImageMagick.
+# Renders the icons and the splash image into assets/images, and the preview's favicon.
+# Requires rsvg-convert and ImageMagick.
 set -eu
 cd "$(dirname "$0")"
 
@@ -24,4 +25,4 @@ render_mark 640 640 >../images/splash.png
 
 convert ../images/icon.png \
   \( -size 1024x1024 xc:black -fill white -draw 'roundrectangle 0,0 1023,1023 230,230' \) \
-  -alpha off -compose CopyOpacity -composite -resize 64x64 -strip PNG32:../images/favicon.png
+  -alpha off -compose CopyOpacity -composite -resize 64x64 -strip ../../dev/public/favicon.ico
