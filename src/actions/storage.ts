@@ -121,7 +121,7 @@ export const synchronizeStorage = async (): Promise<void> => {
 /**
  * Fills the persistent stores from storage, and makes them write each later change to it.
  * Resolves within STARTUP_TIMEOUT_MS and never rejects. A later call in the same
- * process, such as one from the Android widget task, keeps the state in memory.
+ * process, such as after Android recreates the activity, keeps the state in memory.
  */
 export const loadStoredState = async ({
   storage,

@@ -7,6 +7,12 @@ import {
   type Settings,
 } from '@/types/settings';
 
+import {
+  COORDINATE_ENTRIES,
+  createRangeSchema,
+  TIMESTAMP_SCHEMA,
+} from './schemas';
+
 export interface ParsedState<State> {
   /** The valid part of the stored state. */
   state: Partial<State>;
@@ -15,19 +21,6 @@ export interface ParsedState<State> {
 }
 
 export type StateParser<State> = (state: unknown) => ParsedState<State>;
-
-const createRangeSchema = (
-  minimum: number,
-  maximum: number,
-): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
-
-const TIMESTAMP_SCHEMA = v.pipe(v.string(), v.isoTimestamp());
-
-const COORDINATE_ENTRIES = {
-  latitude: createRangeSchema(-90, 90),
-  longitude: createRangeSchema(-180, 180),
-};
 
 /** The time zone is not looked up: a name that this device lacks is no reason to drop the record. */
 const SAVED_LOCATION_SCHEMA = v.object({

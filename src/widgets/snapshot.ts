@@ -7,34 +7,26 @@ import {
   type MoonState,
   type SunDay,
 } from '@/astronomy';
+import { COORDINATE_ENTRIES, TIMESTAMP_SCHEMA } from '@/helpers/schemas';
 import type { ActiveLocation } from '@/types/location';
 import type { Settings } from '@/types/settings';
 
 export const SNAPSHOT_STORAGE_KEY = 'moonvane.widgetSnapshot';
 export const HORIZON_EVENT_KINDS = ['sunrise', 'sunset'] as const;
 
-const isoTimeSchema = v.pipe(
-  v.string(),
-  v.check((text) => Number.isFinite(Date.parse(text))),
-);
-
-const snapshotInputsSchema = v.object({
+const SNAPSHOT_INPUTS_SCHEMA = v.object({
   schemaVersion: v.literal(1),
-  generatedAt: isoTimeSchema,
+  generatedAt: TIMESTAMP_SCHEMA,
   locationLabel: v.string(),
-  observer: v.object({
-    latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-    longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-    timezone: v.string(),
-  }),
+  observer: v.object({ ...COORDINATE_ENTRIES, timezone: v.string() }),
   locationSource: v.picklist(['gps', 'saved']),
   /** The time of the fix that observer comes from. Null when observer is a saved location. */
-  fixTime: v.nullable(isoTimeSchema),
+  fixTime: v.nullable(TIMESTAMP_SCHEMA),
   clock24h: v.boolean(),
 });
 
 /** The fields from which a refresh recomputes everything that it shows. */
-export type SnapshotInputs = v.InferOutput<typeof snapshotInputsSchema>;
+export type SnapshotInputs = v.InferOutput<typeof SNAPSHOT_INPUTS_SCHEMA>;
 
 export interface WidgetSnapshot extends SnapshotInputs {
   moon: MoonState;
@@ -79,15 +71,15 @@ export const createWidgetSnapshot = (
 /** 'missing' when nothing is stored; 'unreadable' for invalid JSON, invalid fields or another schemaVersion. */
 export type StoredSnapshot = SnapshotInputs | 'missing' | 'unreadable';
 
-const storedSnapshotSchema = v.pipe(
+const STORED_SNAPSHOT_SCHEMA = v.pipe(
   v.string(),
   v.parseJson(),
-  snapshotInputsSchema,
+  SNAPSHOT_INPUTS_SCHEMA,
 );
 
 export const parseSnapshot = (snapshotJson: string | null): StoredSnapshot => {
   if (snapshotJson === null) return 'missing';
-  const result = v.safeParse(storedSnapshotSchema, snapshotJson);
+  const result = v.safeParse(STORED_SNAPSHOT_SCHEMA, snapshotJson);
   return result.success ? result.output : 'unreadable';
 };
 
