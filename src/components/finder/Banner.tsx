@@ -7,6 +7,8 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const BANNER_CLASSES =
   'min-h-touch flex-row items-center gap-3 rounded-card bg-white/[0.06] px-3.5 py-2';
 
@@ -31,7 +33,7 @@ export const Banner = ({
         {message}
         {action && (
           <AppText variant="link" color="accent-light">
-            {` ${action.label}`}
+            {` ${action.label.replaceAll(' ', NO_BREAK_SPACE)}`}
           </AppText>
         )}
       </AppText>

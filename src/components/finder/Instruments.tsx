@@ -9,7 +9,7 @@ import { useFinderStore } from '@/stores/finder.store';
 import { CompassRing } from './CompassRing';
 import { LEVEL_BAR_WIDTH, LevelBar } from './LevelBar';
 
-const MIN_DIAL_SIZE = 150;
+const MIN_DIAL_SIZE = 136;
 const MAX_DIAL_SIZE = 380;
 const GAP = 14;
 /** Clears the index mark and the level's labels, above and below. */

@@ -6,6 +6,7 @@ import { formatBearing, formatDegrees } from '@/helpers/format-angle';
 import { formatClockTime } from '@/helpers/format-time';
 import { HOUR_MS, toLocalDateTime } from '@/helpers/time';
 import type { FinderSky } from '@/hooks/use-finder-sky';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { FittedText } from '../FittedText';
@@ -23,20 +24,26 @@ const TableRow = ({
   cells,
   variant,
   isDimmed,
-}: TableRowProps): ReactElement => (
-  <View accessible className="min-h-touch flex-row items-center">
-    {cells.map((text, index) => (
-      <FittedText
-        key={index}
-        variant={variant}
-        color={isDimmed ? 'secondary' : 'primary'}
-        className={`flex-1 ${index > 0 ? 'text-right' : ''}`}
-      >
-        {text}
-      </FittedText>
-    ))}
-  </View>
-);
+}: TableRowProps): ReactElement => {
+  const isCompact = useIsCompact();
+  return (
+    <View
+      accessible
+      className={`flex-row items-center ${isCompact ? 'min-h-9' : 'min-h-touch'}`}
+    >
+      {cells.map((text, index) => (
+        <FittedText
+          key={index}
+          variant={variant}
+          color={isDimmed ? 'secondary' : 'primary'}
+          className={`flex-1 ${index > 0 ? 'text-right' : ''}`}
+        >
+          {text}
+        </FittedText>
+      ))}
+    </View>
+  );
+};
 
 const createRowProps = (
   label: string,

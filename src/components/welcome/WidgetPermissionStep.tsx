@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useIsCompact } from '@/hooks/use-is-compact';
 
@@ -34,13 +34,17 @@ const WidgetTiles = (): ReactElement => {
   const tileSize = isCompact ? 96 : 144;
   const tileClasses =
     'items-center justify-center overflow-hidden border border-border';
-  const tileStyle = { width: tileSize, height: tileSize };
+  const createTileStyle = (rotationDeg: number): ViewStyle => ({
+    width: tileSize,
+    height: tileSize,
+    transform: [{ rotate: `${rotationDeg}deg` }],
+  });
   return (
     <View aria-hidden className="flex-row gap-4 py-5">
-      <Card className={`-rotate-6 ${tileClasses}`} style={tileStyle}>
+      <Card className={tileClasses} style={createTileStyle(-6)}>
         <MoonDisc size={tileSize * 0.625} appearance={GIBBOUS} hasGlow />
       </Card>
-      <Card className={`rotate-6 ${tileClasses}`} style={tileStyle}>
+      <Card className={tileClasses} style={createTileStyle(6)}>
         <Glow size={tileSize * 1.3} color="sun" opacity={0.28} />
         <Icon name="weather-sunset" size={tileSize * 0.55} color="sun" />
       </Card>
