@@ -42,6 +42,18 @@ html {
     background: #0a0a0a;
   }
 
+  /* Modals render under body. The transform confines their fixed layers to the phone. */
+  body > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - 169px);
+    width: 390px;
+    height: min(800px, 100vh - 40px);
+    overflow: hidden;
+    border-radius: 28px;
+    transform: translate(-50%, -50%);
+  }
+
   #controls {
     display: grid;
     gap: 14px;
