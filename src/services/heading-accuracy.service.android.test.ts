@@ -1,21 +1,7 @@
-import {
-  emitAccuracyLevel,
-  resetHeading,
-} from '@test/sensors/fake-expo-location';
-import { resetSensors } from '@test/sensors/fake-expo-sensors';
+import '@test/sensors/install-fakes';
+
+import { emitAccuracyLevel } from '@test/sensors/fake-expo-location';
 import { subscribeAndStart } from '@test/sensors/subscribe';
-
-jest.mock('expo-location', () =>
-  jest.requireActual('@test/sensors/fake-expo-location'),
-);
-jest.mock('expo-sensors', () =>
-  jest.requireActual('@test/sensors/fake-expo-sensors'),
-);
-
-beforeEach(() => {
-  resetHeading();
-  resetSensors();
-});
 
 describe('watchHeadingAccuracy on Android', () => {
   it.each([

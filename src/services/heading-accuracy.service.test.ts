@@ -1,27 +1,16 @@
+import '@test/sensors/install-fakes';
+
 import {
   addHeadingListener,
   emitAccuracyLevel,
   getForegroundPermissionsAsync,
   headingListeners,
-  resetHeading,
   watchHeadingAsync,
 } from '@test/sensors/fake-expo-location';
-import { Magnetometer, resetSensors } from '@test/sensors/fake-expo-sensors';
+import { Magnetometer } from '@test/sensors/fake-expo-sensors';
 import { flushPromises, subscribeAndStart } from '@test/sensors/subscribe';
 
 import { watchHeadingAccuracy } from './heading-accuracy.service';
-
-jest.mock('expo-location', () =>
-  jest.requireActual('@test/sensors/fake-expo-location'),
-);
-jest.mock('expo-sensors', () =>
-  jest.requireActual('@test/sensors/fake-expo-sensors'),
-);
-
-beforeEach(() => {
-  resetHeading();
-  resetSensors();
-});
 
 const emitField = (magnitudeMicrotesla: number) =>
   Magnetometer.emit({ x: 0, y: magnitudeMicrotesla, z: 0, timestamp: 1 });

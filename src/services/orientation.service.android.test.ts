@@ -1,25 +1,13 @@
+import '@test/sensors/install-fakes';
+
 import { devicePoses, matchPoseSample } from '@test/sensors/device-poses';
-import { resetHeading } from '@test/sensors/fake-expo-location';
 import {
   Accelerometer,
   DeviceMotion,
   getSensorListenerCount,
   Magnetometer,
-  resetSensors,
 } from '@test/sensors/fake-expo-sensors';
 import { subscribeAndStart } from '@test/sensors/subscribe';
-
-jest.mock('expo-location', () =>
-  jest.requireActual('@test/sensors/fake-expo-location'),
-);
-jest.mock('expo-sensors', () =>
-  jest.requireActual('@test/sensors/fake-expo-sensors'),
-);
-
-beforeEach(() => {
-  resetHeading();
-  resetSensors();
-});
 
 describe('deviceOrientationSource on Android', () => {
   const emitRotations = (

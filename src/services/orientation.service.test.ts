@@ -1,32 +1,20 @@
+import '@test/sensors/install-fakes';
+
 import { devicePoses, matchPoseSample } from '@test/sensors/device-poses';
 import {
   getForegroundPermissionsAsync,
   headingListeners,
-  resetHeading,
 } from '@test/sensors/fake-expo-location';
 import {
   DeviceMotion,
   getSensorListenerCount,
   Magnetometer,
-  resetSensors,
 } from '@test/sensors/fake-expo-sensors';
 import {
   flushPromises,
   subscribe,
   subscribeAndStart,
 } from '@test/sensors/subscribe';
-
-jest.mock('expo-location', () =>
-  jest.requireActual('@test/sensors/fake-expo-location'),
-);
-jest.mock('expo-sensors', () =>
-  jest.requireActual('@test/sensors/fake-expo-sensors'),
-);
-
-beforeEach(() => {
-  resetHeading();
-  resetSensors();
-});
 
 const FLAT = { alpha: 0, beta: 0, gamma: 0 };
 
