@@ -7,7 +7,7 @@ describe('computeDeclinationDeg', () => {
     ['Seattle', 47.61, -122.33, 15],
     ['Cape Town', -33.92, 18.42, -27],
   ])(
-    'is within 1° of the charted value at %s',
+    'returns the approximate declination at %s, positive to the east',
     (_, latitude, longitude, expectedDeg) => {
       const declinationDeg = computeDeclinationDeg(
         { latitude, longitude },
