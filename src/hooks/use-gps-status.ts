@@ -3,6 +3,7 @@ import { enableLocationAccess } from '@/actions/permissions';
 import { getFixAgeMs, isFixFresh } from '@/helpers/active-location';
 import { formatCoordinates } from '@/helpers/coordinates';
 import { formatAge } from '@/helpers/format-time';
+import { preventLineBreaks } from '@/helpers/line-breaks';
 import { MINUTE_MS } from '@/helpers/time';
 import {
   selectGpsAccess,
@@ -46,7 +47,7 @@ export const useGpsStatus = (): GpsStatus => {
 
   const fixDescription =
     lastFix &&
-    `${formatCoordinates(lastFix)} · ${formatAge(getFixAgeMs(lastFix, nowMs)).replaceAll(' ', '\u00a0')}`;
+    `${formatCoordinates(lastFix)} · ${preventLineBreaks(formatAge(getFixAgeMs(lastFix, nowMs)))}`;
   if (fixDescription && isFixFresh(lastFix, nowMs)) {
     return { icon: 'crosshairs-gps', description: fixDescription };
   }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { preventLineBreaks } from '@/helpers/line-breaks';
 import type { ColorName } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const BANNER_CLASSES =
   'min-h-touch flex-row items-center gap-3 rounded-card bg-white/[0.06] px-3.5 py-2';
@@ -33,7 +32,7 @@ export const Banner = ({
         {message}
         {action && (
           <AppText variant="link" color="accent-light">
-            {` ${action.label.replaceAll(' ', NO_BREAK_SPACE)}`}
+            {` ${preventLineBreaks(action.label)}`}
           </AppText>
         )}
       </AppText>
